@@ -1,0 +1,2 @@
+/** A name from Material Design Icons. */
+export type { MaterialDesignIconsIconName as IconName } from '@react-native-vector-icons/material-design-icons/static';
