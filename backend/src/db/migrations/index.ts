@@ -1,0 +1,9 @@
+/** Every migration. They run in the order of their names. */
+import type { Migration } from 'kysely';
+import { feedbackMigration } from './feedback';
+import { placesMigration } from './places';
+
+export const MIGRATIONS: Record<string, Migration> = {
+  '001_places': placesMigration,
+  '002_feedback': feedbackMigration,
+};
