@@ -10,7 +10,8 @@ export type Database = Kysely<Tables>;
 
 const CONNECT_TIMEOUT_MS = 4000;
 
-export function connect(url: string): Database {
+/** With `answerWithinMs`, a connection that keeps a query waiting for longer is dropped. */
+export function connect(url: string, answerWithinMs?: number): Database {
   // Like psql, use the system user's name. pg looks only at $USER, which containers leave unset.
   if (!new pg.Client(url).user) pg.defaults.user = userInfo().username;
 
@@ -22,6 +23,17 @@ export function connect(url: string): Database {
   // A lost connection fails its query and leaves the pool. Unheard, its event would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
+  if (answerWithinMs) dropSilentConnections(pool, answerWithinMs);
 
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool, cursor: Cursor }) });
+}
+
+/** pg's own query_timeout would hand the stuck connection to the next query. */
+function dropSilentConnections(pool: pg.Pool, limitMs: number): void {
+  const timers = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
+  pool.on('acquire', client => {
+    const timer = setTimeout(() => void client.end(), limitMs);
+    timers.set(client, timer);
+  });
+  pool.on('release', (_error, client) => clearTimeout(timers.get(client)));
 }

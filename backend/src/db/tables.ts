@@ -1,6 +1,7 @@
 /** The database's tables, as Kysely sees them. */
 import type { ActivityCode, FeedbackCategory, LandType, Place } from '@nearlands/contract';
 import type { Generated, JSONColumnType } from 'kysely';
+import type { ImportTables } from '../modules/imports/tables';
 
 /** The published places. The columns before `body` repeat what searches need of it. */
 interface PlacesTable {
@@ -28,7 +29,7 @@ interface FeedbackTable {
   done_at: Date | null;
 }
 
-export interface Tables {
+export interface Tables extends ImportTables {
   places: PlacesTable;
   places_revision: PlacesRevisionTable;
   feedback: FeedbackTable;
