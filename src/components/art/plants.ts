@@ -49,7 +49,7 @@ export const oak: Plant = (x, y, height) =>
     oval(x + across * height, y - up * height, radius * height),
   ).join('');
 
-export const farOak: Plant = (x, y, height) => oval(x, y - height * 0.25, height * 0.6);
+export const farOak: Plant = (x, y, height) => oval(x, y - height * 0.2, height * 0.58);
 
 export const poplar: Plant = (x, y, height) =>
   trunk(x, y, height * 0.7) + oval(x, y - height * 0.58, height * 0.16, height * 0.42);
@@ -82,7 +82,7 @@ export function stand(
   return steps(from, to, spacing)
     .map(slot => {
       const x = Math.round(slot + (scatter(slot + height) - 0.5) * spacing * 0.7);
-      return plant(x, contour(x) + height * 0.12, height * (0.65 + 0.5 * scatter(slot * height)));
+      return plant(x, contour(x) + height * 0.2, height * (0.75 + 0.5 * scatter(slot * height)));
     })
     .join('');
 }

@@ -11,7 +11,7 @@ export interface Layer {
   /** From 0, the sun's light, through the land type's color and the shade, to 1, the canvas. */
   tone: number;
   opacity?: number;
-  /** The layer pales into mist from the first y down to the second. */
+  /** The layer pales into mist from the first y to the second. */
   mist?: [number, number];
 }
 
@@ -28,6 +28,16 @@ export interface Scene {
 const SUNLIGHT = '#FFF6DF';
 const LAND_TONE = 0.2;
 const SHADE_TONE = 0.6;
+
+/** How far down the sky, and how much of the land's color has come in by there. */
+const SKY_BLEND = [
+  [0, 0],
+  [0.16, 0.08],
+  [0.32, 0.23],
+  [0.48, 0.47],
+  [0.66, 0.79],
+  [0.82, 1],
+] as const;
 
 function mix(from: string, to: string, share: number): string {
   const channels = [1, 3, 5].map(at => {
@@ -53,10 +63,8 @@ export function paletteOf({ zenith, shade }: Scene, landColor: string): Palette 
     return mix(shade, colors.canvas, (tone - SHADE_TONE) / (1 - SHADE_TONE));
   }
   const sky = [
-    { offset: 0, color: zenith },
-    { offset: 0.34, color: mix(zenith, landColor, 0.24) },
-    { offset: 0.8, color: landColor },
-    { offset: 1, color: colorAt(0.08) },
+    ...SKY_BLEND.map(([offset, share]) => ({ offset, color: mix(zenith, landColor, share) })),
+    { offset: 1, color: colorAt(0.12) },
   ];
   return { sky, colorAt };
 }

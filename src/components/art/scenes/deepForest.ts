@@ -23,19 +23,19 @@ export function deepForest(): Scene {
     shade: '#27665A',
     sun: { x: 156, y: 86, radius: 23 },
     layers: [
-      { tone: 0.35, mist: [80, 122], shapes: [ridge(FAR_RIDGE)] },
+      { tone: 0.41, mist: [80, 122], shapes: [ridge(FAR_RIDGE)] },
       {
-        tone: 0.44,
+        tone: 0.49,
         mist: [102, 136],
         shapes: [overgrown(farPine, rolling(117, 9, 40, 300), 11, 5)],
       },
       {
-        tone: 0.6,
+        tone: 0.66,
         mist: [114, 150],
         shapes: [overgrown(farPine, rolling(133, 13, 250, 340), 16, 6), ...LOOKOUT],
       },
       {
-        tone: 0.72,
+        tone: 0.76,
         mist: [140, 176],
         shapes: [overgrown(farPine, rolling(156, 11, 70, 400), 23, 8)],
       },

@@ -32,8 +32,8 @@ export function lake(): Scene {
     sun: { x: 160, y: 96, radius: 24 },
     layers: [
       { tone: 0.03, opacity: 0.35, shapes: [cloud(244, 64, 60), cloud(104, 76, 44)] },
-      { tone: 0.38, mist: [88, 130], shapes: [ridge(FAR_HILLS)] },
-      { tone: 0.56, mist: [104, 146], shapes: [ridge(NEAR_HILLS)] },
+      { tone: 0.42, mist: [88, 130], shapes: [ridge(FAR_HILLS)] },
+      { tone: 0.6, mist: [104, 146], shapes: [ridge(NEAR_HILLS)] },
       { tone: 0.46, mist: [185, 130], shapes: [ridge('M0 130H400')] },
       { tone: 0.02, opacity: 0.8, shapes: glints(160, 133, 173) },
       { tone: 0.1, opacity: 0.4, shapes: ripples },

@@ -17,10 +17,10 @@ export function marsh(): Scene {
     shade: '#56587F',
     sun: { x: 232, y: 104, radius: 25 },
     layers: [
-      { tone: 0.03, opacity: 0.35, shapes: [cloud(272, 84, 56), cloud(92, 92, 48)] },
+      { tone: 0.03, opacity: 0.35, shapes: [cloud(296, 78, 56), cloud(92, 92, 48)] },
       { tone: 0.35, mist: [105, 135], shapes: [ground(rolling(116, 7, 60, 330))] },
-      { tone: 0.5, shapes: [overgrown(farOak, rolling(127, 3, 20, 420), 8, 6)] },
-      { tone: 0.42, mist: [185, 131], shapes: [ridge('M0 131H400')] },
+      { tone: 0.56, shapes: [overgrown(farOak, rolling(127, 3, 20, 420), 8, 6)] },
+      { tone: 0.47, mist: [185, 131], shapes: [ridge('M0 131H400')] },
       {
         tone: 0.02,
         opacity: 0.8,

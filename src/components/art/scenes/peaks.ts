@@ -39,19 +39,19 @@ export function peaks(): Scene {
     layers: [
       { tone: 0, opacity: 0.55, shapes: stars },
       { tone: 0.05, opacity: 0.3, shapes: [cloud(96, 54, 50), cloud(300, 58, 62)] },
-      { tone: 0.34, mist: [85, 135], shapes: [ridge(FAR_RANGE)] },
-      { tone: 0.6, mist: [80, 140], shapes: [ridge(RANGE)] },
-      { tone: 0.36, shapes: SUNLIT_FACES },
+      { tone: 0.31, mist: [85, 135], shapes: [ridge(FAR_RANGE)] },
+      { tone: 0.64, mist: [80, 140], shapes: [ridge(RANGE)] },
+      { tone: 0.5, mist: [140, 70], shapes: SUNLIT_FACES },
       { tone: 0.53, mist: [80, 132], shapes: [GULLY] },
       { tone: 0.02, opacity: 0.5, shapes: SHADED_SNOW },
       { tone: 0.02, shapes: SUNLIT_SNOW },
       {
-        tone: 0.56,
+        tone: 0.6,
         mist: [128, 160],
         shapes: [overgrown(farPine, rolling(140, 8, 50, 350), 9, 4)],
       },
       {
-        tone: 0.64,
+        tone: 0.68,
         shapes: [
           ridge('M0 150H400'),
           stand(farPine, () => 150, 14, 6, [0, 206]),

@@ -13,7 +13,6 @@ const WINDMILL = [
   'M245 147L262 166V168L245 149ZM259 147V149L242 168V166Z',
   'M252 97.4H270L281 92V104L270 98.6H252Z',
   box(245, 120, 14, 1.6),
-  box(268, 160, 24, 12),
   oval(252, 98, 2.6),
 ];
 
@@ -32,11 +31,11 @@ export function prairie(): Scene {
     'M0 165L116 172V174L0 167.4ZM0 175L116 181V183L0 177.4Z',
   ];
   return {
-    zenith: '#232C33',
-    shade: '#5C665C',
+    zenith: '#1E2C3A',
+    shade: '#5F6B55',
     sun: { x: 146, y: 88, radius: 23 },
     layers: [
-      { tone: 0.02, opacity: 0.35, shapes: [cloud(104, 92, 54), cloud(214, 64, 58)] },
+      { tone: 0.02, opacity: 0.35, shapes: [cloud(84, 78, 46), cloud(214, 64, 58)] },
       { tone: 0.38, mist: [96, 130], shapes: [ridge(BLUFFS)] },
       { tone: 0.48, mist: [120, 150], shapes: [ground(rolling(127, 6, 330, 340))] },
       {

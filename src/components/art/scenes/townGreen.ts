@@ -38,15 +38,15 @@ export function townGreen(): Scene {
     sun: { x: 236, y: 92, radius: 23 },
     layers: [
       { tone: 0.03, opacity: 0.32, shapes: [cloud(80, 70, 46), cloud(290, 62, 54)] },
-      { tone: 0.45, mist: [95, 140], shapes: [ridge(ROOFS)] },
+      { tone: 0.52, mist: [95, 140], shapes: [ridge(ROOFS)] },
       { tone: 0.06, opacity: 0.8, shapes: [...windows, oval(121, 95, 3.2)] },
       {
-        tone: 0.56,
+        tone: 0.61,
         mist: [126, 152],
         shapes: [overgrown(farOak, rolling(137, 3, 40, 300), 13, 10)],
       },
       {
-        tone: 0.66,
+        tone: 0.7,
         shapes: [
           ground(rolling(160, 4, 170, 460)),
           poplar(104, 159, 42),

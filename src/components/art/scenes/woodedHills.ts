@@ -18,7 +18,7 @@ export function woodedHills(): Scene {
     sun: { x: 150, y: 90, radius: 24 },
     layers: [
       { tone: 0.03, opacity: 0.35, shapes: [cloud(232, 66, 58), cloud(84, 72, 40)] },
-      { tone: 0.35, mist: [88, 125], shapes: [ground(rolling(100, 13, 262, 250))] },
+      { tone: 0.39, mist: [88, 125], shapes: [ground(rolling(100, 13, 262, 250))] },
       {
         tone: 0.46,
         mist: [100, 140],
