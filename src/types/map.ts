@@ -4,6 +4,8 @@ import type { Point } from '@nearlands/contract';
 export interface MapPin extends Point {
   id: string;
   color: string;
+  /** Written beside the pin where there is room. */
+  name?: string;
 }
 
 /** The view fills its parent. */
