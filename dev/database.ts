@@ -28,19 +28,17 @@ export async function createDatabase(name: string): Promise<void> {
   );
 }
 
-export async function renameDatabase(name: string, newName: string): Promise<void> {
-  await askServer(
-    `alter database ${pg.escapeIdentifier(name)} rename to ${pg.escapeIdentifier(newName)}`,
-  );
-}
-
 /** Ends the database's connections first. A database that is not there is no error. */
 export async function dropDatabase(name: string): Promise<void> {
   await askServer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
 }
 
+/** Like `createdb`, it connects to `postgres`: the database in DATABASE_URL need not exist yet. */
 async function askServer(statement: string, values?: string[]): Promise<pg.QueryResult> {
-  const client = new pg.Client({ connectionString: serverUrl(), connectionTimeoutMillis: 10_000 });
+  const client = new pg.Client({
+    connectionString: databaseUrl('postgres'),
+    connectionTimeoutMillis: 10_000,
+  });
   try {
     await client.connect();
     return await client.query(statement, values);

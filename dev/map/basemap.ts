@@ -1,0 +1,94 @@
+/** A ground for the map that needs no tiles: the Census Bureau's states and counties, from us-atlas. */
+import { geoCentroid } from 'd3-geo';
+import type { FeatureCollection, GeoJSON } from 'geojson';
+import type { LayerSpecification, SourceSpecification, StyleSpecification } from 'maplibre-gl';
+import { feature, mesh } from 'topojson-client';
+import type { GeometryCollection, Topology } from 'topojson-specification';
+import atlasText from 'us-atlas/counties-10m.json?raw';
+import regularUrl from '../../src/assets/fonts/PublicSans-Regular.ttf';
+import semiBoldUrl from '../../src/assets/fonts/PublicSans-SemiBold.ttf';
+import { colors, fonts } from '../../src/theme';
+
+const LAND = '#243028';
+const SEA = '#121C1F';
+
+const atlas = JSON.parse(atlasText) as Topology<Record<'states' | 'counties', GeometryCollection>>;
+const { states, counties } = atlas.objects;
+
+const source = (data: GeoJSON): SourceSpecification => ({ type: 'geojson', data });
+
+const bordersOf = (areas: GeometryCollection): GeoJSON => mesh(atlas, areas, (a, b) => a !== b);
+
+function middlesOf(areas: GeometryCollection): FeatureCollection {
+  return {
+    type: 'FeatureCollection',
+    features: feature(atlas, areas).features.map(area => ({
+      ...area,
+      geometry: { type: 'Point', coordinates: geoCentroid(area) },
+    })),
+  };
+}
+
+const layers: LayerSpecification[] = [
+  { id: 'sea', type: 'background', paint: { 'background-color': SEA } },
+  { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': LAND } },
+  {
+    id: 'county-lines',
+    type: 'line',
+    source: 'countyLines',
+    minzoom: 5,
+    paint: { 'line-color': colors.line },
+  },
+  {
+    id: 'state-lines',
+    type: 'line',
+    source: 'stateLines',
+    paint: {
+      'line-color': colors.strongLine,
+      'line-width': ['interpolate', ['linear'], ['zoom'], 3, 0.5, 8, 1.5],
+    },
+  },
+  {
+    id: 'county-names',
+    type: 'symbol',
+    source: 'countyNames',
+    minzoom: 6.5,
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': [fonts.regular],
+      'text-size': 12,
+      'text-transform': 'uppercase',
+      'text-letter-spacing': 0.12,
+      'text-padding': 16,
+    },
+    paint: { 'text-color': colors.softInk, 'text-opacity': 0.8 },
+  },
+  {
+    id: 'state-names',
+    type: 'symbol',
+    source: 'stateNames',
+    maxzoom: 6.5,
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': [fonts.semiBold],
+      'text-size': ['interpolate', ['linear'], ['zoom'], 4, 12, 6, 15],
+      'text-transform': 'uppercase',
+      'text-letter-spacing': 0.2,
+    },
+    paint: { 'text-color': colors.softInk },
+  },
+];
+
+/** With no `glyphs` address, MapLibre draws text from the font files. */
+export const basemap: StyleSpecification = {
+  version: 8,
+  'font-faces': { [fonts.regular]: regularUrl, [fonts.semiBold]: semiBoldUrl },
+  sources: {
+    land: source(feature(atlas, states)),
+    countyLines: source(bordersOf(counties)),
+    stateLines: source(bordersOf(states)),
+    countyNames: source(middlesOf(counties)),
+    stateNames: source(middlesOf(states)),
+  },
+  layers,
+};
