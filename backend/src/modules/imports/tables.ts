@@ -1,8 +1,7 @@
 /** What published places are made from: each source's record, and what editors did. */
-import type { LandType, Place } from '@nearlands/contract';
+import type { LandType } from '@nearlands/contract';
 import { sql, type Generated, type JSONColumnType, type Migration } from 'kysely';
-
-type Content = Omit<Place, 'id' | 'updatedAt'>;
+import type { Content, Edit, Fingerprints } from './records';
 
 /** One source's account of one place. The columns before `content` are what matching needs. */
 interface SourceRecordsTable {
@@ -14,6 +13,7 @@ interface SourceRecordsTable {
   same_as: string | null;
   name: string;
   land_type: LandType;
+  state: string;
   lat: number;
   lng: number;
   fingerprint: string;
@@ -22,7 +22,7 @@ interface SourceRecordsTable {
 
 interface PlaceEditsTable {
   place_id: string;
-  fields: JSONColumnType<Partial<Content>>;
+  fields: JSONColumnType<Edit['fields']>;
   removed: boolean;
 }
 
@@ -30,7 +30,7 @@ interface PlaceEditsTable {
 interface PlaceVersionsTable {
   place_id: string;
   updated_at: string;
-  fingerprints: JSONColumnType<Record<keyof Content, string>>;
+  fingerprints: JSONColumnType<Fingerprints>;
 }
 
 export interface ImportTables {
@@ -51,12 +51,13 @@ export const importsMigration: Migration = {
         same_as text,
         name text not null,
         land_type text not null,
+        state text not null,
         lat double precision not null,
         lng double precision not null,
         fingerprint text not null,
         content json not null,
         primary key (id, source)
-      );
+      ) with (toast_tuple_target = 8160);
       create index source_records_by_place on source_records (place_id);
 
       create table place_edits (
