@@ -8,8 +8,10 @@ import atlasText from 'us-atlas/counties-10m.json?raw';
 import regularUrl from '../../src/assets/fonts/PublicSans-Regular.ttf';
 import semiBoldUrl from '../../src/assets/fonts/PublicSans-SemiBold.ttf';
 import { colors, fonts } from '../../src/theme';
+import { townShapes } from './towns';
 
 const LAND = '#243028';
+const BORDER = '#445446';
 const SEA = '#121C1F';
 
 const atlas = JSON.parse(atlasText) as Topology<Record<'states' | 'counties', GeometryCollection>>;
@@ -32,12 +34,13 @@ function middlesOf(areas: GeometryCollection): FeatureCollection {
 const layers: LayerSpecification[] = [
   { id: 'sea', type: 'background', paint: { 'background-color': SEA } },
   { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': LAND } },
+  { id: 'shore', type: 'line', source: 'land', paint: { 'line-color': BORDER } },
   {
     id: 'county-lines',
     type: 'line',
     source: 'countyLines',
     minzoom: 5,
-    paint: { 'line-color': colors.line },
+    paint: { 'line-color': BORDER },
   },
   {
     id: 'state-lines',
@@ -64,6 +67,21 @@ const layers: LayerSpecification[] = [
     paint: { 'text-color': colors.softInk, 'text-opacity': 0.8 },
   },
   {
+    id: 'town-names',
+    type: 'symbol',
+    source: 'towns',
+    minzoom: 5,
+    filter: ['>=', ['get', 'size'], ['step', ['zoom'], 6, 6, 2, 7, 1]],
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': [fonts.regular],
+      'text-size': ['step', ['get', 'size'], 12, 20, 15],
+      'text-padding': 12,
+      'symbol-sort-key': ['-', ['get', 'size']],
+    },
+    paint: { 'text-color': colors.softInk },
+  },
+  {
     id: 'state-names',
     type: 'symbol',
     source: 'stateNames',
@@ -88,6 +106,7 @@ export const basemap: StyleSpecification = {
     countyLines: source(bordersOf(counties)),
     stateLines: source(bordersOf(states)),
     countyNames: source(middlesOf(counties)),
+    towns: source(townShapes()),
     stateNames: source(middlesOf(states)),
   },
   layers,

@@ -42,9 +42,8 @@ export function mapLayers(ground: keyof typeof INKS, textFont: string[]): MapLay
     textFont,
     textSize: 12,
     textMaxWidth: 9,
-    textVariableAnchor: ['top', 'bottom', 'left', 'right'],
-    textJustify: 'auto',
-    textRadialOffset: 1.1,
+    textAnchor: 'top',
+    textOffset: [0, 1.1],
     textColor: text,
     textHaloColor: halo,
     textHaloWidth: 1.25,
@@ -111,7 +110,7 @@ export function mapLayers(ground: keyof typeof INKS, textFont: string[]): MapLay
       circleStrokeColor: text,
       circleStrokeWidth: 3,
     }),
-    texts('selected-name', 'selected', IS_PIN, { ...nameStyle, textRadialOffset: 1.6 }),
+    texts('selected-name', 'selected', IS_PIN, { ...nameStyle, textOffset: [0, 1.5] }),
   ];
 }
 
