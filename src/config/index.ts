@@ -5,3 +5,6 @@ export const APP_VERSION = '1.0.0';
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const POSITION_TIMEOUT_MS = 10_000;
 export const SUGGEST_DEBOUNCE_MS = 300;
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;

@@ -13,6 +13,7 @@ export const colors = {
   leaf: '#A3CF9A',
   waiting: '#F0B55A',
   failed: '#F59A86',
+  veil: '#141A15E6',
   scrim: '#050805B8',
 } as const;
 
