@@ -1,0 +1,11 @@
+/** Gives components the services that App was handed. */
+import { createContext, useContext } from 'react';
+import type { Services } from '../types/services';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices needs App above it.');
+  return services;
+}

@@ -1,0 +1,6 @@
+/** The Redux hooks, typed for our store. */
+import { useDispatch, useSelector } from 'react-redux';
+import type { AppDispatch, RootState } from '../store/types';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
