@@ -1,0 +1,66 @@
+/** Everything under Find's location box: the filters, the banners, and the list or the map. */
+import { memo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { storeFilters } from '../../store/search/filters';
+import { selectResults } from '../../store/search/slice';
+import { space, surfaces } from '../../theme';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { ResultsMap } from '../map/ResultsMap';
+import { FilterBar } from './FilterBar';
+import { NoRows } from './NoRows';
+import { ResultsList } from './ResultsList';
+import { SearchBanners } from './SearchBanners';
+
+export const Results = memo(function Results({
+  onEnterLocation,
+}: {
+  onEnterLocation: () => void;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const { MapView } = useServices();
+  const mapped = useAppSelector(state =>
+    state.filters.view === 'map' ? selectResults(state) : null,
+  );
+
+  const header = (
+    <>
+      <FilterBar />
+      <SearchBanners onEnterLocation={onEnterLocation} />
+    </>
+  );
+
+  if (!mapped?.places.length)
+    return <ResultsList header={header} whenEmpty={<NoRows onEnterLocation={onEnterLocation} />} />;
+
+  if (!MapView) {
+    return (
+      <ScrollView contentContainerStyle={surfaces.list}>
+        {header}
+        <EmptyState
+          icon="map-outline"
+          title="The map isn't available"
+          body="The list has the same places, each with directions."
+        >
+          <Button
+            label="Show the list"
+            onPress={() => void dispatch(storeFilters({ view: 'list' }))}
+          />
+        </EmptyState>
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.overMap}>{header}</View>
+      <ResultsMap MapView={MapView} results={mapped} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  overMap: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+});
