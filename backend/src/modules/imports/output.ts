@@ -1,9 +1,10 @@
 /** Words the results of the editors' tools, as lines for a terminal. */
 import type { Coverage, FoundPlace } from './editing/queries';
 import type { Outcome } from './editing/removal';
-import type { Report } from './report';
+import type { Remark, Report } from './report';
 
 const LINE_WIDTH = 100;
+const BY_ROW = new Intl.Collator('en', { numeric: true });
 
 const OUTCOMES: Record<Outcome['result'], string> = {
   removed: 'removed. Later imports will not bring it back, but `revert` will.',
@@ -27,7 +28,7 @@ export function reportLines(report: Report, dryRun: boolean): string[] {
   return [
     ...section(
       'Skipped',
-      skipped.map(({ where, name, reason }) => [where, name, reason].filter(Boolean).join(': ')),
+      skipped.toSorted((a, b) => BY_ROW.compare(a.where, b.where)).map(remarkLine),
     ),
     ...section(
       'Missing from these files, and still published',
@@ -80,6 +81,11 @@ export function coverageLines(coverage: Coverage): string[] {
     ...section('By activity', grid(coverage.byActivity)),
     `Places: ${published} published, ${withoutActivities} with no activities, ${corrected} corrected, ${removed} removed.`,
   ];
+}
+
+function remarkLine({ where, id, name, reason }: Remark): string {
+  const subject = name && id ? `${name} (${id})` : name;
+  return [where, subject, reason].filter(Boolean).join(': ');
 }
 
 function section(heading: string, lines: string[]): string[] {

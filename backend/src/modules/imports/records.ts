@@ -31,8 +31,13 @@ export interface SourceRecord {
   content: Content;
 }
 
-/** A record as a reader hands it on, with the file and row that it came from. */
-export type ReadRecord = SourceRecord & { where: string };
+/** A record as a reader hands it on. */
+export interface ReadRecord extends SourceRecord {
+  /** The file and row that it came from. */
+  where: string;
+  /** The files only add to a stored record, and do not list the place itself. */
+  unlisted?: boolean;
+}
 
 /** A stored record without its details, small enough to hold for every place at once. */
 export interface Heading extends Omit<SourceRecord, 'content'>, Identity {

@@ -3,6 +3,7 @@
 /** Something said about one record; `where` gives its file and row. */
 export interface Remark {
   where: string;
+  id?: string;
   name: string;
   reason: string;
 }

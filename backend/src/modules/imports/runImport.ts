@@ -28,7 +28,9 @@ export interface RunOptions {
 interface Intake {
   /** The file and row of each record read, by its key. */
   seen: Map<string, string>;
+  /** The sources whose places the files list, and the keys of records that they only add to. */
   sources: Set<string>;
+  unlisted: Set<string>;
   /** The keys of the records that are new or differ. */
   fresh: Set<string>;
   /** The places that the files speak of, and those that must be merged again. */
@@ -95,6 +97,7 @@ async function takeIn(
   const intake: Intake = {
     seen: new Map(),
     sources: new Set(),
+    unlisted: new Set(),
     fresh: new Set(),
     named: new Set(),
     due: new Set(),
@@ -115,7 +118,8 @@ async function takeIn(
         continue;
       }
       intake.seen.set(recordKey(item), where);
-      intake.sources.add(item.source);
+      if (item.unlisted) intake.unlisted.add(recordKey(item));
+      else intake.sources.add(item.source);
       records.push(item);
     }
     for (const record of await saveRecords(context.trx, records)) {
@@ -133,10 +137,11 @@ async function takeIn(
 async function settleAbsentRecords(
   trx: Database,
   headings: Heading[],
-  { seen, sources, due }: Intake,
+  { seen, sources, unlisted, due }: Intake,
 ): Promise<Report['missing']> {
   const listing = ({ source, placeId }: Heading): string => `${source} ${placeId}`;
-  const wasSeen = (heading: Heading): boolean => seen.has(recordKey(heading));
+  const wasSeen = (heading: Heading): boolean =>
+    seen.has(recordKey(heading)) && !unlisted.has(recordKey(heading));
   const listed = new Set(headings.filter(wasSeen).map(listing));
   const absent = headings.filter(
     each => sources.has(each.source) && each.rank !== RANK.superseded && !wasSeen(each),

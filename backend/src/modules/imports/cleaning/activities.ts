@@ -12,6 +12,8 @@ export interface Amenity {
 
 export type Vocabulary = (word: string) => readonly ActivityCode[] | undefined;
 
+const MAX_PHRASE_LENGTH = 200;
+
 /** Only remarks known to be harmless are ignored: "Pool (Indoor)" maps, "Pool (Closed)" does not. */
 const HARMLESS_REMARK =
   /\((?:indoor|outdoor|half|full|lighted|hand carry|motorized|nature play|ada compliant|see also [^()]*)\)/gi;
@@ -22,6 +24,7 @@ export function vocabularyWith(own: Partial<Record<ActivityCode, string[]>> = {}
   const added = byPhrase(code => own[code] ?? []);
   const answers = new Map<string, ActivityCode[] | undefined>();
   return word => {
+    if (word.length > MAX_PHRASE_LENGTH) return undefined;
     if (!answers.has(word)) {
       answers.set(word, added.get(phraseKey(word)) ?? builtIn.get(phraseKey(word)));
     }

@@ -1,9 +1,10 @@
 /** Decides whether a record's point can be believed, and which state it is in. */
-import type { Point } from '@nearlands/contract';
+import type { LandType, Point } from '@nearlands/contract';
 import { milesToBorder, nearestState, stateAt, stateCode } from './stateOutlines';
 
 /** Islands, reefs and seashores lie off the outlines. */
 const OFFSHORE_MI = 150;
+const LOCAL_OFFSHORE_MI = 25;
 /** How far into another state a place may reach. */
 const ACROSS_BORDER_MI = 50;
 /** How far from its office's state a place may lie. */
@@ -22,7 +23,7 @@ export interface StatedLocation {
 
 export type Location = Point & { state: string };
 
-export function locate(stated: StatedLocation): Location | { problem: string } {
+export function locate(stated: StatedLocation, landType: LandType): Location | { problem: string } {
   const { lat, lng } = stated;
   if (lat === undefined || lng === undefined || !Number.isFinite(lat + lng)) {
     return { problem: 'no usable point' };
@@ -30,10 +31,12 @@ export function locate(stated: StatedLocation): Location | { problem: string } {
   if (lat === 0 && lng === 0) return { problem: 'no usable point (0, 0)' };
 
   const point = { lat, lng };
-  const found = stateNear(point);
+  const found = stateNear(point, landType === 'local_park' ? LOCAL_OFFSHORE_MI : OFFSHORE_MI);
   if (!found) return { problem: `the point ${lat}, ${lng} is outside the US${likelySlip(point)}` };
 
   const states = [...new Set(stated.states.flatMap(state => stateCode(state) ?? []))];
+  const foreign = states.length === 0 && !stated.statesAreOffices && stated.states.join('').trim();
+  if (foreign && !stateAt(point)) return { problem: `its state, ${foreign}, is not in the US` };
   if (states.length === 0 || states.includes(found)) return { state: found, ...point };
 
   const distances = states.map(state => milesToBorder(point, state));
@@ -50,9 +53,9 @@ export function locate(stated: StatedLocation): Location | { problem: string } {
   return { state: (sourceDecides && states[distances.indexOf(miles)]) || found, ...point };
 }
 
-function stateNear(point: Point): string | undefined {
+function stateNear(point: Point, withinMi = LOCAL_OFFSHORE_MI): string | undefined {
   if (Math.abs(point.lat) > 90 || Math.abs(point.lng) > 180) return undefined;
-  return stateAt(point) ?? nearestState(point, OFFSHORE_MI);
+  return stateAt(point) ?? nearestState(point, withinMi);
 }
 
 function likelySlip({ lat, lng }: Point): string {

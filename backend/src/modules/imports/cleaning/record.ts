@@ -1,43 +1,50 @@
 /** The one path by which an agency's row is cleaned and checked. */
-import { MAX_PLACE_ID_LENGTH } from '@nearlands/contract';
 import { z } from 'zod';
 import { uniqueBy } from '../lists';
-import { fingerprint, type Details, type Identity } from '../records';
-import type { Report } from '../report';
+import type { ReadContext } from '../readers/reader';
+import type { Content, Details } from '../records';
+import { emptyReport, type Report } from '../report';
+import { loadEditorIdentities } from '../store/sourceRecords';
+import { overviewDeniesAccess } from './access';
 import { mapActivities, type Amenity, type Vocabulary } from './activities';
-import { locate, type StatedLocation } from './location';
-import { cleanName, isPlaceholder } from './names';
+import { checkIdentity, type StatedIdentity } from './identity';
+import { cleanName } from './names';
 import { cleanPhones } from './phones';
-import { plainWords, readableLine, readableText } from './text';
+import { readableLine, readableText } from './text';
 
-export type StatedIdentity = Pick<Identity, 'name' | 'landType'> & StatedLocation;
 export type RawDetails = Partial<Omit<Details, 'activities' | 'partners'>> & {
   amenities?: Amenity[];
 };
-
-export const NO_PUBLIC_ACCESS = /\bno public access\b|\b(?:closed|not open) to (?:the )?public\b/i;
+export type RawRow = StatedIdentity & RawDetails;
 
 const httpsSchema = z.url({ protocol: /^https$/, normalize: true });
 
-/** `<source>-<key>`, with the key made safe for a URL. */
-export function recordId(source: string, key: string): string {
-  const id = [source, ...plainWords(key)].join('-');
-  if (id.length <= MAX_PLACE_ID_LENGTH && /^[\w-]+$/.test(id)) return id;
-  const suffix = `-${fingerprint(id)}`;
-  return id.replace(/[^\w-]/g, '').slice(0, MAX_PLACE_ID_LENGTH - suffix.length) + suffix;
-}
-
-/** Undefined when the record may not be published. The report then says why. */
-export function checkIdentity(
-  stated: StatedIdentity,
-  where: string,
-  report: Report,
-): Identity | undefined {
-  const { name, landType } = stated;
-  const outcome = nameProblem(name) ?? locate(stated);
-  if (!('problem' in outcome)) return { name, landType, ...outcome };
-  report.skipped.push({ where, name, reason: outcome.problem });
-  return undefined;
+/**
+ * The function that it returns gives a row's content, or reports why the row is skipped. A row
+ * with a bad point or name passes once an editor has added a place under the row's id.
+ */
+export async function rowCleaner(
+  source: string,
+  vocabulary: Vocabulary,
+  { trx, report }: ReadContext,
+): Promise<(row: RawRow) => Content | undefined> {
+  const vouchedFor = await loadEditorIdentities(trx, source);
+  return row => {
+    const vouched = vouchedFor.get(row.id);
+    const identity = checkIdentity(row, vouched ? emptyReport() : report) ?? vouched;
+    if (!identity) return undefined;
+    const details = cleanDetails(row, vocabulary, report);
+    if (vouched || !overviewDeniesAccess(details.overview, details.activities.length > 0)) {
+      return { ...identity, ...details };
+    }
+    report.skipped.push({
+      where: row.where,
+      id: row.id,
+      name: row.name,
+      reason: 'no public access',
+    });
+    return undefined;
+  };
 }
 
 export function cleanDetails(raw: RawDetails, vocabulary: Vocabulary, report: Report): Details {
@@ -77,10 +84,4 @@ export function cleanDetails(raw: RawDetails, vocabulary: Vocabulary, report: Re
     articles: titledLinks(raw.articles),
     nearby: named(raw.nearby),
   };
-}
-
-function nameProblem(name: string): { problem: string } | undefined {
-  if (!name) return { problem: 'no name' };
-  if (isPlaceholder(name)) return { problem: 'a placeholder name' };
-  return NO_PUBLIC_ACCESS.test(name) ? { problem: 'no public access' } : undefined;
 }

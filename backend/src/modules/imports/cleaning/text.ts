@@ -7,7 +7,12 @@ const OPTIONS: HtmlToTextOptions = {
   wordwrap: false,
   limits: { maxDepth: 200 },
   selectors: [
-    { selector: 'a', options: { ignoreHref: true } },
+    // Two private-use characters mark where each link's words begin and end.
+    {
+      selector: 'a[href]',
+      format: 'inlineSurround',
+      options: { prefix: '\ue000', suffix: '\ue001' },
+    },
     { selector: 'li', format: 'block' },
     { selector: 'ul', options: { itemPrefix: '• ' } },
     ...UNREAD.map(selector => ({ selector, format: 'skip' })),
@@ -19,12 +24,24 @@ const fromTextWithMarkup = compile({ ...OPTIONS, preserveNewlines: true });
 
 const MARKUP = /<\/?[a-z!][^<>]*>|&#?\w+;/i;
 const LAYOUT_TAG = /<(p|br|div|li|h\d|table)\b/i;
+const BROKEN_TAG = /[<,]?a[<,]? href="[^"<>]*"[^<>]{0,40}>|<\/?(?:p|br)>|<\/$/gi;
 const UNPRINTABLE = /[^\P{Cc}\n\t]|[\u00ad\u200b\ufeff\u202a-\u202e\u2066-\u2069]/gu;
-/** Exports often lose the break between paragraphs: "the lake.Other trails". */
-const RUN_ON_SENTENCE = /(?<=[a-z\d)]{2}[.!?])(?=[A-Z][a-z]*[ ,])(?!(?:Gov|Com|Org|Net)\b)/g;
+const PLAIN_ASCII = /^[\n -~]*$/;
+
+const LINK_MARK = /[\ue000\ue001]/g;
+/** A link that stands alone, such as "Current Reservoir Levels", says nothing once it is text. */
+const LONE_LINKS = /(?<=^|[.!?])(?:• )?(?: ?\ue000[^\ue000\ue001]{0,100}\ue001[.|]?){1,20} ?$/gm;
+const CLICK_HERE =
+  /(?<=^|[.!?] )[^.!?\n]{0,200}\bclick here\b[^.!?\n]{0,200}(?:[.!?]+(?: |$)|$)/gim;
+const LEAD_IN_TO_NOTHING = /\n[^\n.]{0,80}:\s*$/;
+/** Exports lose the break between paragraphs ("the lake.Other trails"), and add some mid-sentence. */
+const RUN_ON_SENTENCE = /(?<=[a-z\d)]{2})([.!?])(?=[A-Z][a-z]*[ ,])(?!(?:Gov|Com|Org|Net)\b)/g;
+const BREAK_IN_SENTENCE =
+  /(?<=[a-z,])\n+(?=[a-z]+[ ,])|(?<= (?:a|an|and|as|by|for|from|in|of|or|the|to|with))\n+(?=\w)/g;
 
 /** The text as typed, less what a database or a screen cannot hold. */
 export function printable(text: string): string {
+  if (PLAIN_ASCII.test(text)) return text.trim();
   return text
     .toWellFormed()
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n')
@@ -35,15 +52,18 @@ export function printable(text: string): string {
 
 export function readableText(text: string): string {
   if (!text) return '';
-  return printable(withoutMarkup(text))
-    .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
-    .replace(/ ?\n ?/g, '\n')
-    .replace(/\n{3,}/g, '\n\n')
-    .replace(RUN_ON_SENTENCE, ' ');
+  const linkless = evenlySpaced(printable(withoutMarkup(text)))
+    .replace(LONE_LINKS, '')
+    .replace(LINK_MARK, '')
+    .replace(RUN_ON_SENTENCE, '$1 ');
+  return evenlySpaced(/click here/i.test(linkless) ? linkless.replace(CLICK_HERE, '') : linkless)
+    .replace(BREAK_IN_SENTENCE, ' ')
+    .replace(LEAD_IN_TO_NOTHING, '')
+    .trim();
 }
 
 export function readableLine(text: string): string {
-  return printable(withoutMarkup(text)).replace(/\s+/g, ' ');
+  return printable(withoutMarkup(text).replace(LINK_MARK, '')).replace(/\s+/g, ' ');
 }
 
 /** Lower-case words without accents or punctuation, for comparing. */
@@ -60,5 +80,13 @@ export function plainWords(text: string): string[] {
 
 function withoutMarkup(text: string): string {
   if (!MARKUP.test(text)) return text;
-  return LAYOUT_TAG.test(text) ? fromHtml(text) : fromTextWithMarkup(printable(text));
+  const plain = LAYOUT_TAG.test(text) ? fromHtml(text) : fromTextWithMarkup(printable(text));
+  return plain.replace(BROKEN_TAG, '');
+}
+
+function evenlySpaced(text: string): string {
+  return text
+    .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
+    .replace(/ ?\n ?/g, '\n')
+    .replace(/\n{3,}/g, '\n\n');
 }

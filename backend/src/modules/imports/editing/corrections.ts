@@ -1,6 +1,6 @@
 /** Works out which fields an editor changed, so that those alone outlast later imports. */
 import type { Place } from '@nearlands/contract';
-import { checkIdentity } from '../cleaning/record';
+import { checkIdentity } from '../cleaning/identity';
 import type { TypedPlace } from '../readers/placeRecords';
 import type { Correction, ReadContext } from '../readers/reader';
 import {
@@ -100,7 +100,7 @@ function checkedChanges(
   const hasMoved = 'lat' in changes || 'lng' in changes;
   if (!hasMoved && !changes.state && !changes.name) return changes;
   const corrected = { ...current, ...changes };
-  const identity = checkIdentity({ ...corrected, states: [corrected.state] }, where, report);
+  const identity = checkIdentity({ ...corrected, where, states: [corrected.state] }, report);
   if (!identity) return undefined;
   const { state, lat, lng } = identity;
   return hasMoved ? { ...changes, state, lat, lng } : changes;

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../../db/connection';
 import { plainWords } from '../cleaning/text';
 import { groupBy } from '../lists';
-import { byRank } from '../publishing/merge';
+import { mergeIdentity } from '../publishing/merge';
 import type { Identity } from '../records';
 import { hasCorrections, loadEdits } from '../store/edits';
 import { loadPlaces } from '../store/places';
@@ -45,10 +45,10 @@ export async function findPlaces(db: Database, text: string): Promise<FoundPlace
     if (!records.some(each => each.id === text || matches(each.name)) && !matches(fields.name)) {
       continue;
     }
-    const { name, landType, state, lat, lng } = { ...records.sort(byRank)[0], ...fields };
+
     const sources = [...new Set(records.map(record => record.source))];
     const correctedFields = Object.keys(fields);
-    found.push({ id, name, landType, state, lat, lng, sources, correctedFields, removed });
+    found.push({ id, ...mergeIdentity(records, fields), sources, correctedFields, removed });
   }
   return found.sort((a, b) => a.name.length - b.name.length || (a.id < b.id ? -1 : 1));
 }

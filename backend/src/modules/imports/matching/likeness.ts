@@ -12,6 +12,10 @@ export const LIKENESS = { sameName: 1, sameCore: 2, partOfName: 3 } as const;
 const REACH_MI = { local: 1, site: 10, statePark: 30, nationalLand: 150 };
 /** The starter places give an entrance where a city gives the middle of the park. */
 const STARTER_LOCAL_REACH_MI = 3;
+/** Two states may each have a park of one name on the lake or river that they share. */
+const ACROSS_BORDER_REACH_MI = 2;
+/** State lists hold many small sites with common names, such as Long Pond. */
+const UNDESIGNATED_REACH_MI = 3;
 const LOOSE_NAME_REACH_MI = 10;
 const PART_OF_NAME_REACH_MI = 1.5;
 
@@ -34,10 +38,7 @@ export function likeness(a: Candidate, b: Candidate): number | undefined {
   if (isParkServiceUnit(a) && isParkServiceUnit(b) && a.source !== b.source) {
     return unitLikeness(a, b, miles);
   }
-  // Neighboring states each have a park of the same name on the lake or river that they share.
-  if (a.landType === 'state_park' && b.landType === 'state_park' && a.state !== b.state) {
-    return undefined;
-  }
+
   if (miles > Math.min(reachMi(a, b), reachMi(b, a))) return undefined;
   if (a.whole === b.whole) return LIKENESS.sameName;
 
@@ -71,6 +72,10 @@ function reachMi(record: Candidate, other: Candidate): number {
   if (record.landType === 'local_park') {
     const hasStarter = record.source === 'starter' || other.source === 'starter';
     return hasStarter ? STARTER_LOCAL_REACH_MI : REACH_MI.local;
+  }
+  if (record.landType === 'state_park' && other.landType === 'state_park') {
+    if (record.state !== other.state) return ACROSS_BORDER_REACH_MI;
+    if (!`${record.whole} ${other.whole}`.includes('state')) return UNDESIGNATED_REACH_MI;
   }
   if (record.whole.includes('national')) return REACH_MI.nationalLand;
   return record.whole.includes('state') ? REACH_MI.statePark : REACH_MI.site;

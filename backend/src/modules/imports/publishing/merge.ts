@@ -1,13 +1,26 @@
 /** The one pure merge that makes a published place from its sources' records and its edit. */
-import type { Content, Edit, Heading } from '../records';
+import { RANK, type Content, type Edit, type Heading, type Identity } from '../records';
 
 type Ranked = Pick<Heading, 'rank' | 'source' | 'arrival'>;
 
 /** Best first. Between sources of one rank the name decides, so the order of imports does not. */
-export function byRank(a: Ranked, b: Ranked): number {
+function byRank(a: Ranked, b: Ranked): number {
   if (a.rank !== b.rank) return a.rank - b.rank;
   if (a.source !== b.source) return a.source < b.source ? -1 : 1;
   return a.arrival - b.arrival;
+}
+
+/** A list that leaves out "State Park" leaves the designation for a lower source to fill. */
+export function mergeIdentity(
+  records: readonly (Ranked & Identity)[],
+  edited: Edit['fields'] = {},
+): Identity {
+  const best = records.toSorted(byRank).reduce((higher, lower) => {
+    const isFuller = lower.rank !== RANK.superseded && lower.name === `${higher.name} State Park`;
+    return isFuller && higher.rank === RANK.other ? { ...higher, name: lower.name } : higher;
+  });
+  const { name, landType, state, lat, lng } = { ...best, ...edited };
+  return { name, landType, state, lat, lng };
 }
 
 export function mergeContent(
@@ -15,7 +28,8 @@ export function mergeContent(
   { neighbors: _neighbors, ...edited }: Edit['fields'] = {},
 ): Content {
   const contents = records.toSorted(byRank).map(record => record.content);
-  return { ...contents.reduce(fillEmpty), ...edited };
+  const identity = mergeIdentity(records.map(record => ({ ...record, ...record.content })));
+  return { ...contents.reduce(fillEmpty), ...identity, ...edited };
 }
 
 function fillEmpty(higher: Content, lower: Content): Content {

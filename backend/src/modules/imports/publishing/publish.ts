@@ -8,7 +8,7 @@ import type { OnProgress } from '../report';
 import { loadEdits, saveVersions } from '../store/edits';
 import { loadPins, loadPlaces } from '../store/places';
 import { loadRecordsOfPlaces } from '../store/sourceRecords';
-import { byRank, mergeContent } from './merge';
+import { mergeContent, mergeIdentity } from './merge';
 import { neighborsAmong, placesWithNewNeighbors, type Pin, type Pins } from './neighbors';
 
 /** `headings` holds at least every record of the places in `ids`. */
@@ -68,13 +68,13 @@ function pinsAfter(
   const after = new Map(before);
   const byPlace = groupBy(headings, heading => heading.placeId);
   for (const id of ids) {
-    const best = byPlace.get(id)?.sort(byRank)[0];
+    const records = byPlace.get(id);
     const edit = edits.get(id);
-    if (!best || edit?.removed) {
+    if (!records || edit?.removed) {
       after.delete(id);
       continue;
     }
-    const { name, lat, lng } = { ...best, ...edit?.fields };
+    const { name, lat, lng } = mergeIdentity(records, edit?.fields);
     const old = before.get(id);
     if (old?.name !== name || old.lat !== lat || old.lng !== lng) {
       after.set(id, { id, name, lat, lng });

@@ -1,9 +1,10 @@
 /** Makes records from a state's or city's file, as its mapping describes it. */
 import { distanceMi, type Point } from '@nearlands/contract';
-import { vocabularyWith } from '../cleaning/activities';
+import { vocabularyWith, type Amenity } from '../cleaning/activities';
+import { recordId } from '../cleaning/identity';
 import { cleanName } from '../cleaning/names';
 import { MAIN_PHONE_LABEL } from '../cleaning/phones';
-import { checkIdentity, cleanDetails, recordId, type RawDetails } from '../cleaning/record';
+import { rowCleaner, type RawRow } from '../cleaning/record';
 import { stateCode } from '../cleaning/stateOutlines';
 import type { Row } from '../files/table';
 import { append } from '../lists';
@@ -25,7 +26,7 @@ interface Park extends Partial<Record<(typeof TEXT_COLUMNS)[number], string>> {
   name: string;
   landType: Mapping['landType'];
   point: Point;
-  amenities: NonNullable<RawDetails['amenities']>;
+  amenities: Amenity[];
 }
 
 export function mappedReader(mapping: Mapping): Reader {
@@ -36,19 +37,19 @@ export function mappedReader(mapping: Mapping): Reader {
   return {
     extensions: ['.csv', '.tsv', '.geojson', '.json'],
     listsWholeSource: true,
-    async *read(files, { report }) {
-      for (const [sharedId, namesakes] of await gatherParks(files, mapping, report)) {
+    async *read(files, context) {
+      const clean = await rowCleaner(source, vocabulary, context);
+      const parks = await gatherParks(files, mapping, context.report);
+      for (const [sharedId, namesakes] of parks) {
+        parks.delete(sharedId);
         for (const park of namesakes) {
-          const { where, name, landType, point } = park;
-          const states = (park.state || (mapping.state ?? '')).split(/[,;/]/);
-          const identity = checkIdentity({ name, landType, states, ...point }, where, report);
-          if (!identity) continue;
-          const content = { ...identity, ...cleanDetails(detailsOf(park), vocabulary, report) };
+          const { where, point } = park;
           const id =
             namesakes.length > 1
               ? recordId(sharedId, `${point.lat.toFixed(2)} ${point.lng.toFixed(2)}`)
               : sharedId;
-          yield { source, id, rank, sameAs: null, where, content };
+          const content = clean(rowOf(id, park, mapping));
+          if (content) yield { source, id, rank, sameAs: null, where, content };
         }
       }
     },
@@ -83,32 +84,35 @@ async function gatherParks(
       }
       park.name ||= name;
       if (!hasPoint(park.point)) park.point = point;
-      for (const field of TEXT_COLUMNS)
+      for (const field of TEXT_COLUMNS) {
         park[field] ||= row.cell(columns[field]).replace(NO_VALUE, '');
+      }
       for (const amenity of amenitiesOf(row, mapping)) park.amenities.push(amenity);
     }
   }
   return parks;
 }
 
-function nameReader({ columns, spellOut }: Mapping): (row: Row) => string {
-  const spelled = new Map(
-    Object.entries(spellOut).map(([short, long]) => [short.toLowerCase(), long]),
-  );
+function nameReader({ columns, replaceInNames }: Mapping): (row: Row) => string {
+  const replacements = Object.entries(replaceInNames).map(([words, by]) => {
+    const literal = words.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+    return { words: new RegExp(`(?<![\\p{L}\\d])${literal}(?![\\p{L}\\d])`, 'giu'), by };
+  });
   return row =>
-    cleanName(row.cell(columns.name)).replace(
-      /[\p{L}'’]+/gu,
-      word => spelled.get(word.toLowerCase()) ?? word,
+    replacements.reduce(
+      (name, { words, by }) =>
+        name
+          .replace(words, () => by)
+          .replace('  ', ' ')
+          .trim(),
+      cleanName(row.cell(columns.name)),
     );
 }
 
 /** A file without a key column is keyed by name and state. Spreadsheets may turn 12 into 12.0. */
 function keyOf({ cell }: Row, name: string, { columns }: Mapping): string {
-  if (columns.key)
-    return columns.key
-      .map(column => cell(column).replace(/^(\d+)\.0+$/, '$1'))
-      .join(' ')
-      .trim();
+  const parts = columns.key?.map(column => cell(column).replace(/^(\d+)\.0+$/, '$1'));
+  if (parts) return parts.join(' ').trim();
   return name && `${name} ${stateCode(cell(columns.state)) ?? cell(columns.state)}`;
 }
 
@@ -120,16 +124,13 @@ function isSamePark(park: Park, name: string, point: Point, { columns }: Mapping
   return distanceMi(park.point, point) <= reach;
 }
 
-function detailsOf({
-  overview,
-  amenities,
-  phone = '',
-  hours = '',
-  website = '',
-}: Park): RawDetails {
+function rowOf(id: string, park: Park, mapping: Mapping): RawRow {
+  const { point, state, phone = '', hours = '', website = '', ...rest } = park;
   return {
-    overview,
-    amenities,
+    ...rest,
+    ...point,
+    id,
+    states: (state || (mapping.state ?? '')).split(/[,;/]/),
     phones: [{ label: MAIN_PHONE_LABEL, number: phone }],
     seasonality: /^\d/.test(hours) ? `Hours: ${hours}` : hours,
     links: [{ title: 'Official website', url: website, kind: 'website' }],

@@ -1,7 +1,7 @@
 /** Applies a mapping's rules to one row: its amenities, its land type, and whether to leave it out. */
 import type { LandType } from '@nearlands/contract';
+import { labelDeniesAccess } from '../cleaning/access';
 import type { Amenity } from '../cleaning/activities';
-import { NO_PUBLIC_ACCESS } from '../cleaning/record';
 import { plainWords } from '../cleaning/text';
 import type { Row } from '../files/table';
 import type { Condition, Mapping } from './mapping';
@@ -31,7 +31,7 @@ export function landTypeOf(row: Row, mapping: Mapping): LandType {
 }
 
 export function reasonToLeaveOut(row: Row, { leaveOut, amenities }: Mapping): string | undefined {
-  if (NO_PUBLIC_ACCESS.test(row.cell(amenities.column))) return 'no public access';
+  if (labelDeniesAccess(row.cell(amenities.column))) return 'no public access';
   const rule = leaveOut.find(each => holds(each, row));
   return (
     rule &&

@@ -53,7 +53,7 @@ const mappingSchema = z.strictObject({
     })
     .prefault({}),
   activities: z.partialRecord(activityCodeSchema, listOf(word)).default({}),
-  spellOut: z.record(word, word).default({}),
+  replaceInNames: z.record(word, z.string()).default({}),
   leaveOut: z
     .array(
       z.strictObject({ ...condition, reason: word.optional() }).refine(saysWhatToMatch, NO_MATCH),

@@ -8,7 +8,7 @@ import { readDegrees } from './coordinates';
 const text = z
   .union([z.string(), z.number(), z.boolean()])
   .nullish()
-  .transform(value => String(value ?? ''));
+  .transform(value => String(value ?? '').trim());
 const degrees = text.transform(readDegrees);
 const listOf = <Shape extends z.ZodRawShape>(
   shape: Shape,
@@ -19,7 +19,7 @@ const relatedParks = listOf({ parkCode: text });
 
 const pageSchema = z.object({ total: text, data: z.array(z.looseObject({})) });
 const parkSchema = z.object({
-  parkCode: text,
+  parkCode: z.string().trim().min(1),
   fullName: text,
   description: text,
   states: text,

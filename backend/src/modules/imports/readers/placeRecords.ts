@@ -1,7 +1,7 @@
 /** Reads Place JSON, whole as `export` prints it or in the short form that people write. */
 import { activityCodeSchema, placeSchema } from '@nearlands/contract';
 import { z } from 'zod';
-import { checkIdentity } from '../cleaning/record';
+import { checkIdentity } from '../cleaning/identity';
 import { stateCode } from '../cleaning/stateOutlines';
 import { printable } from '../cleaning/text';
 import { checked, readJsonRecords } from '../files/json';
@@ -70,8 +70,16 @@ export function newRecord(
       `${where}: no place has the id ${id}, and a new place needs ${name ? 'a landType' : 'a name'}.`,
     );
   }
-  const stated = { name, landType, states: [state ?? ''], lat: lat ?? NaN, lng: lng ?? NaN };
-  const identity = checkIdentity(stated, where, report);
+  const stated = {
+    id,
+    where,
+    name,
+    landType,
+    states: [state ?? ''],
+    lat: lat ?? NaN,
+    lng: lng ?? NaN,
+  };
+  const identity = checkIdentity(stated, report);
   if (!identity) return undefined;
   const content = {
     ...identity,

@@ -2,10 +2,19 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../db/connection';
 import { groupBy } from '../lists';
-import { fingerprint, RANK, type Content, type Heading, type SourceRecord } from '../records';
+import {
+  fingerprint,
+  RANK,
+  type Content,
+  type Heading,
+  type Identity,
+  type SourceRecord,
+} from '../records';
 import { anyOf } from './transaction';
 
 type RankedContent = Pick<Heading, 'id' | 'rank' | 'source' | 'arrival'> & { content: Content };
+
+const IDENTITY_COLUMNS = ['name', 'land_type as landType', 'state', 'lat', 'lng'] as const;
 
 export function recordKey({ source, id }: Pick<SourceRecord, 'source' | 'id'>): string {
   return `${source} ${id}`;
@@ -16,7 +25,7 @@ export function loadHeadings(trx: Database, placeIds?: string[]): Promise<Headin
   const all = trx
     .selectFrom('source_records')
     .select(['source', 'id', 'place_id as placeId', 'arrival', 'rank', 'same_as as sameAs'])
-    .select(['name', 'land_type as landType', 'state', 'lat', 'lng']);
+    .select(IDENTITY_COLUMNS);
   return (placeIds ? all.where('place_id', '=', anyOf(placeIds)) : all).execute();
 }
 
@@ -35,6 +44,20 @@ export async function loadSource(trx: Database, source: string): Promise<Map<str
     .where('source', '=', source)
     .execute();
   return new Map(rows.map(row => [row.id, row.content]));
+}
+
+/** The places that editors added under ids of this source. */
+export async function loadEditorIdentities(
+  trx: Database,
+  source: string,
+): Promise<Map<string, Identity>> {
+  const rows = await trx
+    .selectFrom('source_records')
+    .select(['id', ...IDENTITY_COLUMNS])
+    .where('source', '=', 'editor')
+    .where('id', 'like', `${source}-%`)
+    .execute();
+  return new Map(rows.map(({ id, ...identity }) => [id, identity]));
 }
 
 export async function loadRecordsOfPlaces(
