@@ -16,7 +16,8 @@ export function PageCard({
   const load = useEffectEvent(() => {
     if (!isHttps(url)) return onFailure('insecure');
     if (!isOnline()) return onFailure('unreachable');
-    onPage({ url, title: hostOf(url) });
+    // The page is not read, so its title is unknown and the app keeps the link's own.
+    onPage({ url, title: '' });
     onProgress(1);
   });
   useEffect(() => {
