@@ -48,6 +48,8 @@ export function mapLayers(ground: keyof typeof INKS, textFont: string[]): MapLay
     textHaloColor: halo,
     textHaloWidth: 1.25,
   };
+  // Names give way to text but not to circles, so an unseen letter keeps them off each pin.
+  const clearance = { textField: 'M', textFont, textOpacity: 0, textAllowOverlap: true };
 
   return [
     {
@@ -82,14 +84,7 @@ export function mapLayers(ground: keyof typeof INKS, textFont: string[]): MapLay
       circleStrokeColor: colors.canvas,
       circleStrokeWidth: 2.5,
     }),
-    // Names give way to text but not to circles, so an unseen letter keeps them off each pin.
-    texts('pin-clearance', 'pins', IS_PIN, {
-      textField: 'M',
-      textFont,
-      textSize: 12,
-      textOpacity: 0,
-      textAllowOverlap: true,
-    }),
+    texts('pin-clearance', 'pins', IS_PIN, { ...clearance, textSize: 12 }),
     circles('cluster-discs', 'pins', IS_CLUSTER, {
       circleRadius: ['step', ['get', 'point_count'], 14, 10, 16, 100, 19],
       circleColor: colors.chosen,
@@ -110,7 +105,8 @@ export function mapLayers(ground: keyof typeof INKS, textFont: string[]): MapLay
       circleStrokeColor: text,
       circleStrokeWidth: 3,
     }),
-    texts('selected-name', 'selected', IS_PIN, { ...nameStyle, textOffset: [0, 1.5] }),
+    texts('selected-name', 'selected', IS_PIN, { ...nameStyle, textOffset: [0, 1.6] }),
+    texts('selected-clearance', 'selected', IS_PIN, { ...clearance, textSize: 22 }),
   ];
 }
 

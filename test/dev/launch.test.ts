@@ -6,6 +6,8 @@ import net from 'node:net';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { databaseExists, databaseUrl, dropDatabase, serverUrl } from '../../dev/database';
+import { POSITIONS } from '../../dev/device/state';
+import { openPhone } from '../browser/support/phone';
 import { createTestDatabase } from '../support/database';
 
 const newName = () => `nearlands_test_${randomBytes(8).toString('hex')}`;
@@ -33,13 +35,14 @@ function launch({ url = serverUrl(), database = newName(), options = [] } = {}) 
 
   return {
     pressCtrlC,
+    output: () => output,
     async addresses() {
       await expect
         .poll(() => !running || output.includes('Ctrl-C'), { timeout: 90_000 })
         .toBe(true);
       expect(output).toContain('Nearlands is running');
       const [app, api] = output.match(/http:\/\/127\.0\.0\.1:\d+/g);
-      return { app, api, output };
+      return { app, api };
     },
     async failure() {
       const [code] = await ended;
@@ -72,13 +75,21 @@ test('it makes and fills a database, serves the app and the API, and Ctrl-C stop
   const url = new URL(databaseUrl(database));
   url.password ||= process.env.PGPASSWORD ?? 'juniper';
   const dev = launch({ url: url.href, database });
-  const { app, api, output } = await dev.addresses();
+  const { app, api } = await dev.addresses();
 
-  expect(output).toContain(database);
-  expect(output).not.toContain(`:${url.password}@`);
-  expect(await (await fetch(app)).text()).toContain('<title>Nearlands</title>');
-  const place = await (await fetch(`${app}/api/places/nps-yell`)).json();
-  expect(place.name).toBe('Yellowstone National Park');
+  expect(dev.output()).toContain(database);
+  expect(dev.output()).not.toContain(`:${url.password}@`);
+
+  const { page, consoleProblems, close } = await openPhone(
+    { appUrl: app },
+    // The first visit waits for Vite to bundle the libraries.
+    { position: POSITIONS.moab, prepare: async tab => tab.setDefaultTimeout(100_000) },
+  );
+  onTestFinished(close);
+  await page.getByRole('button', { name: 'Allow' }).click();
+  await page.getByText('Swanny City Park').waitFor();
+  expect(consoleProblems).toEqual([]);
+  expect(dev.output()).not.toMatch(/error|failed/i);
 
   await dev.pressCtrlC();
   await expect(fetch(app)).rejects.toThrow();
