@@ -3,10 +3,9 @@ import { connect, type Database } from './db/connection';
 import { assertMigrated } from './db/migrate';
 import type { Api } from './http/api';
 import { createApi } from './http/createApi';
-import { buildIndexes } from './indexes';
+import { indexPlaces, indexTowns } from './indexes';
 import { createLog } from './log';
 import { addFeedbackRoutes } from './modules/feedback/routes';
-import { readGazetteer } from './modules/geocode/gazetteer';
 import { addGeocodeRoutes } from './modules/geocode/routes';
 import { addHealthRoutes } from './modules/health/routes';
 import { followPlaces } from './modules/places/followPlaces';
@@ -48,15 +47,15 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
 async function assemble(db: Database, settings: Settings): Promise<Api> {
   const log = createLog(settings.logLevel);
   const api = await createApi(settings, log);
-  const gazetteer = readGazetteer();
-  const indexes = await followPlaces(db, log, () => buildIndexes(db, gazetteer));
+  const towns = indexTowns();
+  const indexes = await followPlaces(db, log, () => indexPlaces(db));
   api.addHook('onClose', async () => {
     await indexes.stop();
     await db.destroy();
   });
 
   addPlaceRoutes(api, db, query => searchPlaces(db, indexes.current().search, query));
-  addGeocodeRoutes(api, db, text => indexes.current().suggest(text));
+  addGeocodeRoutes(api, db, () => [towns, indexes.current().names]);
   addFeedbackRoutes(api, db, settings.feedbackPerMinute);
   addHealthRoutes(api, db);
   return api;

@@ -1,19 +1,28 @@
-/** The two indexes that a server keeps in memory, built from one reading of the places. */
+/** What a server keeps in memory: the towns, and two indexes from one reading of the places. */
 import type { Database } from './db/connection';
-import { leadsToPlace, type Lead } from './modules/geocode/locations';
-import { buildSuggestIndex, type SuggestIndex } from './modules/geocode/suggestIndex';
+import { Directory } from './modules/geocode/directory';
+import { readGazetteer } from './modules/geocode/gazetteer';
+import { filePlace } from './modules/geocode/placeNames';
 import { readSummaries } from './modules/places/queries';
-import { buildSearchIndex, type SearchIndex } from './modules/places/searchIndex';
+import { SearchIndex } from './modules/places/searchIndex';
 
-export interface Indexes {
-  search: SearchIndex;
-  suggest: SuggestIndex;
+export function indexTowns(): Directory {
+  const towns = new Directory();
+  for (const { location, keys, size } of readGazetteer()) towns.add(location, keys, size);
+  return towns;
 }
 
-export async function buildIndexes(db: Database, gazetteer: Lead[]): Promise<Indexes> {
-  const places = await readSummaries(db);
-  return {
-    search: buildSearchIndex(places),
-    suggest: await buildSuggestIndex(gazetteer.concat(places.flatMap(leadsToPlace))),
-  };
+export async function indexPlaces(
+  db: Database,
+): Promise<{ search: SearchIndex; names: Directory }> {
+  const search = new SearchIndex();
+  const names = new Directory();
+  for await (const batch of readSummaries(db)) {
+    for (const place of batch) {
+      search.add(place);
+      filePlace(names, place);
+    }
+  }
+  search.finish();
+  return { search, names };
 }

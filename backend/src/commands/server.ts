@@ -11,7 +11,10 @@ const SHUTDOWN_LIMIT_MS = 10_000;
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const log = createLog(settings.logLevel);
-  const server = await startServer(settings);
+  const server = await startServer(settings).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${settings.port} is in use. Stop what uses it, or set PORT to another.`);
+  });
 
   closeWithGrace({ delay: SHUTDOWN_LIMIT_MS, logger: false }, async ({ err: error, signal }) => {
     if (error) log.error({ error }, 'Stopping after an unexpected error');

@@ -10,7 +10,7 @@ export type Database = Kysely<Tables>;
 
 const CONNECT_TIMEOUT_MS = 4000;
 
-/** With `answerWithinMs`, a connection that keeps a query waiting for longer is dropped. */
+/** With `answerWithinMs`, both ends give up on a query that takes longer. */
 export function connect(url: string, answerWithinMs?: number): Database {
   // Like psql, use the system user's name. pg looks only at $USER, which containers leave unset.
   if (!new pg.Client(url).user) pg.defaults.user = userInfo().username;
@@ -18,6 +18,7 @@ export function connect(url: string, answerWithinMs?: number): Database {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    statement_timeout: answerWithinMs,
     keepAlive: true,
   });
   // A lost connection fails its query and leaves the pool. Unheard, its event would end the process.

@@ -3,7 +3,7 @@ import pg from 'pg';
 
 /** SQLSTATEs for connections, sign-in, a missing database, resources, shutdown and a standby. */
 const OUTAGE_STATES = /^(08|28|3D|53|55000|57|25006)/;
-const NETWORK_CODES = /^E(CONN|HOST|NET|AI_|NOTFOUND|TIMEDOUT|ADDRNOTAVAIL|PIPE)/;
+const NETWORK_CODES = /^E(CONN|HOST|NET|AI_|NOTFOUND|TIMEDOUT|PIPE)/;
 /** pg gives its own connection errors no code. */
 const DRIVER_MESSAGES =
   /^(Connection terminated|timeout (exceeded|expired)|Query read timeout|Client .* not queryable|SASL)/;

@@ -11,6 +11,8 @@ import { createErrorHandler, MAX_BODY_BYTES } from './errors';
 import { addOpenApi } from './openApi';
 
 const REQUEST_ARRIVAL_MS = 30_000;
+/** Up to this size, compressing at once costs less than setting up a stream for it. */
+const INLINE_GZIP_BYTES = 256 * 1024;
 const COUNTED_ADDRESSES = 50_000;
 
 export async function createApi(settings: Settings, log: Log): Promise<Api> {
@@ -40,7 +42,14 @@ export async function createApi(settings: Settings, log: Log): Promise<Api> {
     done();
   });
 
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  hangUpWhenClosing(api);
+
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: { level: 1 },
+    syncThreshold: INLINE_GZIP_BYTES,
+  });
   await api.register(rateLimit, {
     max: settings.readsPerMinute,
     timeWindow: '1 minute',
@@ -48,4 +57,17 @@ export async function createApi(settings: Settings, log: Log): Promise<Api> {
   });
   await addOpenApi(api);
   return api;
+}
+
+/** Closing ends only idle connections. One that is busy just then would be kept alive, and delay it. */
+function hangUpWhenClosing(api: Api): void {
+  let closing = false;
+  api.addHook('preClose', done => {
+    closing = true;
+    done();
+  });
+  api.addHook('onSend', (_request, reply, _payload, done) => {
+    if (closing) reply.header('connection', 'close');
+    done();
+  });
 }

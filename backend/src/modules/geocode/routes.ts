@@ -5,8 +5,8 @@ import type { Database } from '../../db/connection';
 import type { Api } from '../../http/api';
 import { REFUSALS } from '../../http/errors';
 import { readPublishedIds } from '../places/queries';
-import { labelOf } from './locations';
-import type { SuggestIndex } from './suggestIndex';
+import { labelOf, type Directory } from './directory';
+import { suggest } from './suggest';
 
 const schema = {
   summary: 'Suggest US towns, ZIP codes and listed places',
@@ -14,9 +14,9 @@ const schema = {
   response: { 200: suggestionsSchema.describe('Best first.'), ...REFUSALS },
 };
 
-export function addGeocodeRoutes(api: Api, db: Database, suggest: SuggestIndex): void {
+export function addGeocodeRoutes(api: Api, db: Database, directories: () => Directory[]): void {
   api.get('/geocode/suggest', { schema }, async ({ query }) => {
-    const locations = suggest(query.q);
+    const locations = suggest(directories(), query.q);
     // The index may still hold a place that was removed a moment ago.
     const placeIds = locations.flatMap(({ id }) => id ?? []);
     const published = await readPublishedIds(db, placeIds);

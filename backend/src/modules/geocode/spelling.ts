@@ -41,11 +41,6 @@ export function keysOf(words: string[]): string[] {
   return [...new Set([using(SHORT_WORDS), written, using(LONG_WORDS)])];
 }
 
-/** Equal for "Saint Louis" and "St. Louis", or "Mc Lean" and "McLean". */
-export function identityOf(text: string): string {
-  return keysOf(wordsOf(text))[0]!;
-}
-
 /** Whether the key is the start of the state, a ZIP code and the country, in that order. */
 export function beginsEnding(key: string, state: string): boolean {
   const letters = withoutZip(key);

@@ -15,19 +15,20 @@ export async function readRevision(db: Database): Promise<string> {
   return row.revision;
 }
 
-export async function readSummaries(db: Database): Promise<PlaceSummary[]> {
-  const summaries: PlaceSummary[] = [];
-  for (;;) {
-    const batch = await db
+/** In batches, between which the server goes on answering requests. */
+export async function* readSummaries(db: Database): AsyncGenerator<PlaceSummary[]> {
+  let lastId: string | undefined = '';
+  while (lastId !== undefined) {
+    const batch: PlaceSummary[] = await db
       .selectFrom('places')
       .select(['id', 'name', 'land_type as landType', 'state', 'lat', 'lng'])
       .select(sql<ActivityCode[]>`to_json(activities)`.as('activities'))
-      .where('id', '>', summaries.at(-1)?.id ?? '')
+      .where('id', '>', lastId)
       .orderBy('id')
       .limit(SUMMARIES_PER_QUERY)
       .execute();
-    summaries.push(...batch);
-    if (batch.length < SUMMARIES_PER_QUERY) return summaries;
+    yield batch;
+    lastId = batch[SUMMARIES_PER_QUERY - 1]?.id;
   }
 }
 

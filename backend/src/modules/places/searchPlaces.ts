@@ -17,13 +17,13 @@ export async function searchPlaces(
   index: SearchIndex,
   query: SearchQuery,
 ): Promise<FoundPage> {
-  const ids = index(query);
   const end = query.offset + PAGE_SIZE;
-  const pageIds = ids.slice(query.offset, end);
+  const { ids, total } = index.find(query, end);
+  const pageIds = ids.slice(query.offset);
   const bodies = await readBodies(db, pageIds);
   return {
     bodies,
-    total: ids.length - (pageIds.length - bodies.length),
-    nextOffset: end < ids.length ? end : null,
+    total: total - (pageIds.length - bodies.length),
+    nextOffset: end < total ? end : null,
   };
 }
