@@ -6,8 +6,9 @@ import { createTestDatabase } from '../support/database';
 import { makePlace } from '../support/places';
 import { runNode, spawnNode } from '../support/serverProcess';
 import { startDatabaseProxy } from './support/databaseProxy';
-import { deploy } from './support/deployment';
 import { makeFeedback } from './support/servers';
+
+const COMMAND = ['--import', 'tsx', 'backend/src/commands/feedback.ts'];
 
 const [gate, crash, gone, finished] = [
   {
@@ -21,26 +22,20 @@ const [gate, crash, gone, finished] = [
   { received_at: '2026-05-04T08:00:00Z', done_at: '2026-05-05T08:00:00Z' },
 ].map(makeFeedback);
 
-let deployment;
 let database;
 beforeAll(async () => {
-  deployment = await deploy();
   database = await createTestDatabase();
   await writePlaces(database.db, [makePlace({ id: 'nps-zion', name: 'Zion National Park' })]);
 });
 beforeEach(() => fillInbox([finished, gone, crash, gate]));
-afterAll(async () => {
-  deployment.remove();
-  await database.drop();
-});
+afterAll(() => database.drop());
 
 async function fillInbox(rows) {
   await database.db.deleteFrom('feedback').execute();
   if (rows.length > 0) await database.db.insertInto('feedback').values(rows).execute();
 }
 
-const feedback = (...args) =>
-  runNode([deployment.entry('feedback'), ...args], { DATABASE_URL: database.url });
+const feedback = (...args) => runNode([...COMMAND, ...args], { DATABASE_URL: database.url });
 const listed = async (...args) => (await feedback('list', ...args)).stdout.match(/^[\da-f-]{36}/gm);
 const exported = async format => (await feedback('export', '--format', format)).stdout;
 const manyItems = () =>
@@ -149,7 +144,7 @@ test('an export ends quietly when its reader leaves, and loudly when its databas
   await fillInbox(manyItems());
   const proxy = await startDatabaseProxy(database.url);
   function interrupt(action) {
-    const { child, exit } = spawnNode([deployment.entry('feedback'), 'export'], {
+    const { child, exit } = spawnNode([...COMMAND, 'export'], {
       DATABASE_URL: proxy.url,
     });
     child.stdout.on('data', () => action(child));

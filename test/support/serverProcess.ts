@@ -16,6 +16,7 @@ export interface ServerProcess {
   stop: (signal?: NodeJS.Signals) => Promise<Exit>;
 }
 
+/** Vite refuses a second build while one runs, so only one test file may call this. */
 export async function buildBackend(outDir = 'dist'): Promise<void> {
   await promisify(execFile)('npm', ['run', 'build', '-w', 'backend', '--', '--outDir', outDir]);
 }
