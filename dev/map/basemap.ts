@@ -1,7 +1,12 @@
 /** A ground for the map that needs no tiles: the Census Bureau's states and counties, from us-atlas. */
 import { geoCentroid } from 'd3-geo';
 import type { FeatureCollection, GeoJSON } from 'geojson';
-import type { LayerSpecification, SourceSpecification, StyleSpecification } from 'maplibre-gl';
+import type {
+  LayerSpecification,
+  SourceSpecification,
+  StyleSpecification,
+  SymbolLayerSpecification,
+} from 'maplibre-gl';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import atlasText from 'us-atlas/counties-10m.json?raw';
@@ -13,6 +18,7 @@ import { townShapes } from './towns';
 const LAND = '#243028';
 const BORDER = '#445446';
 const SEA = '#121C1F';
+const CAPITALS = { 'text-transform': 'uppercase', 'text-letter-spacing': 0.15 } as const;
 
 const atlas = JSON.parse(atlasText) as Topology<Record<'states' | 'counties', GeometryCollection>>;
 const { states, counties } = atlas.objects;
@@ -51,51 +57,38 @@ const layers: LayerSpecification[] = [
       'line-width': ['interpolate', ['linear'], ['zoom'], 3, 0.5, 8, 1.5],
     },
   },
-  {
-    id: 'county-names',
-    type: 'symbol',
-    source: 'countyNames',
-    minzoom: 6.5,
-    layout: {
-      'text-field': ['get', 'name'],
-      'text-font': [fonts.regular],
-      'text-size': 12,
-      'text-transform': 'uppercase',
-      'text-letter-spacing': 0.12,
-      'text-padding': 16,
-    },
-    paint: { 'text-color': colors.softInk, 'text-opacity': 0.8 },
-  },
-  {
-    id: 'town-names',
-    type: 'symbol',
-    source: 'towns',
-    minzoom: 5,
-    filter: ['>=', ['get', 'size'], ['step', ['zoom'], 6, 6, 2, 7, 1]],
-    layout: {
-      'text-field': ['get', 'name'],
-      'text-font': [fonts.regular],
+  names('countyNames', { minzoom: 6.5 }, { ...CAPITALS, 'text-padding': 16 }),
+  names(
+    'towns',
+    { minzoom: 5, filter: ['>=', ['get', 'size'], ['step', ['zoom'], 6, 6, 2, 7, 1]] },
+    {
       'text-size': ['step', ['get', 'size'], 12, 20, 15],
       'text-padding': 12,
       'symbol-sort-key': ['-', ['get', 'size']],
     },
-    paint: { 'text-color': colors.softInk },
-  },
-  {
-    id: 'state-names',
+  ),
+  names('stateNames', { maxzoom: 6.5 }, { ...CAPITALS, 'text-font': [fonts.semiBold] }),
+];
+
+function names(
+  id: string,
+  when: Pick<SymbolLayerSpecification, 'minzoom' | 'maxzoom' | 'filter'>,
+  look: SymbolLayerSpecification['layout'],
+): SymbolLayerSpecification {
+  return {
+    id,
     type: 'symbol',
-    source: 'stateNames',
-    maxzoom: 6.5,
+    source: id,
+    ...when,
     layout: {
       'text-field': ['get', 'name'],
-      'text-font': [fonts.semiBold],
-      'text-size': ['interpolate', ['linear'], ['zoom'], 4, 12, 6, 15],
-      'text-transform': 'uppercase',
-      'text-letter-spacing': 0.2,
+      'text-font': [fonts.regular],
+      'text-size': 12,
+      ...look,
     },
     paint: { 'text-color': colors.softInk },
-  },
-];
+  };
+}
 
 /** With no `glyphs` address, MapLibre draws text from the font files. */
 export const basemap: StyleSpecification = {

@@ -77,6 +77,7 @@ export function mapLayers(ground: keyof typeof INKS, textFont: string[]): MapLay
       circleStrokeColor: colors.ink,
       circleStrokeWidth: 3,
     }),
+    texts('origin-clearance', 'origin', IS_DOT, { ...clearance, textSize: 12 }),
     texts('pin-names', 'pins', IS_PIN, nameStyle),
     circles('pin-dots', 'pins', IS_PIN, {
       circleRadius: 7,
