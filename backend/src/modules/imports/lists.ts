@@ -1,6 +1,6 @@
 /** Small list helpers that Node 20 lacks. */
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 250;
 
 export function groupBy<Item, Key>(
   items: Iterable<Item>,

@@ -21,6 +21,9 @@ export const RANK = { editor: 0, managingAgency: 1, other: 2, starter: 3, supers
 
 export const BUILT_IN_SOURCES = ['editor', 'nps', 'ridb', 'starter'];
 
+const DIGEST_LENGTH = 12;
+const MAX_PLACE_CHARACTERS = 200_000;
+
 export interface SourceRecord {
   source: string;
   /** The id that the place gets if this is its first record. */
@@ -45,18 +48,24 @@ export interface Heading extends Omit<SourceRecord, 'content'>, Identity {
   arrival: number;
 }
 
-export function emptyDetails(): Details {
+/** Every field in its published order, empty where the details leave it out. */
+export function contentOf(identity: Identity, details: Partial<Details>): Content {
   return {
-    overview: '',
-    activities: [],
-    phones: [],
-    seasonality: '',
-    weatherNote: '',
-    lodging: [],
-    partners: [],
-    links: [],
-    articles: [],
-    nearby: [],
+    name: identity.name,
+    landType: identity.landType,
+    state: identity.state,
+    lat: identity.lat,
+    lng: identity.lng,
+    overview: details.overview ?? '',
+    activities: details.activities ?? [],
+    phones: details.phones ?? [],
+    seasonality: details.seasonality ?? '',
+    weatherNote: details.weatherNote ?? '',
+    lodging: details.lodging ?? [],
+    partners: details.partners ?? [],
+    links: details.links ?? [],
+    articles: details.articles ?? [],
+    nearby: splitNearby(details.nearby ?? []).nearby,
   };
 }
 
@@ -71,8 +80,22 @@ export function splitNearby(nearby: Place['nearby']): Pick<Editable, 'nearby' | 
   };
 }
 
+/** Phones download and store places whole, a page of them at a time. */
+export function assertFitsOnPhone(fields: Partial<Editable>, where: string): void {
+  if (JSON.stringify(fields).length <= MAX_PLACE_CHARACTERS) return;
+  throw new Error(
+    `${where} is over the limit of ${MAX_PLACE_CHARACTERS} characters for one place.`,
+  );
+}
+
+export function digest(text: string): string {
+  return hash('sha256', text, 'base64url').slice(0, DIGEST_LENGTH);
+}
+
+/** A short value stands for itself. */
 export function fingerprint(value: unknown): string {
-  return hash('sha256', JSON.stringify(value), 'base64url').slice(0, 12);
+  const json = JSON.stringify(value);
+  return json.length < DIGEST_LENGTH ? json : digest(json);
 }
 
 export function fingerprintsOf(fields: Partial<Editable>): Fingerprints {

@@ -6,7 +6,7 @@ import { inBatches, uniqueBy } from './lists';
 import { joinDoubles } from './matching/joinDoubles';
 import { publish } from './publishing/publish';
 import type { ReadContext, Reader } from './readers/reader';
-import { RANK, type Heading, type ReadRecord } from './records';
+import { assertFitsOnPhone, RANK, type Heading, type ReadRecord } from './records';
 import { emptyReport, type OnProgress, type Report } from './report';
 import { loadEdits } from './store/edits';
 import {
@@ -112,6 +112,7 @@ async function takeIn(
         continue;
       }
       const { where, content } = item;
+      assertFitsOnPhone(content, where);
       const first = intake.seen.get(recordKey(item));
       if (first) {
         context.report.skipped.push({ where, name: content.name, reason: `it repeats ${first}` });
@@ -142,11 +143,14 @@ async function settleAbsentRecords(
   const listing = ({ source, placeId }: Heading): string => `${source} ${placeId}`;
   const wasSeen = (heading: Heading): boolean =>
     seen.has(recordKey(heading)) && !unlisted.has(recordKey(heading));
-  const listed = new Set(headings.filter(wasSeen).map(listing));
+
   const absent = headings.filter(
     each => sources.has(each.source) && each.rank !== RANK.superseded && !wasSeen(each),
   );
 
+  if (absent.length === 0) return [];
+
+  const listed = new Set(headings.filter(wasSeen).map(listing));
   const replaced = absent.filter(heading => listed.has(listing(heading)));
   await demoteRecords(trx, replaced);
   for (const heading of replaced) {

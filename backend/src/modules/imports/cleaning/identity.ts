@@ -1,6 +1,6 @@
 /** Gives a record its id, and checks that its name and point are fit to publish. */
 import { MAX_PLACE_ID_LENGTH } from '@nearlands/contract';
-import { fingerprint, type Identity } from '../records';
+import { digest, type Identity } from '../records';
 import type { Report } from '../report';
 import { labelDeniesAccess } from './access';
 import { locate, type StatedLocation } from './location';
@@ -18,7 +18,7 @@ export interface StatedIdentity extends Pick<Identity, 'name' | 'landType'>, Sta
 export function recordId(source: string, key: string): string {
   const id = [source, ...plainWords(key)].join('-');
   if (id.length <= MAX_PLACE_ID_LENGTH && /^[\w-]+$/.test(id)) return id;
-  const suffix = `-${fingerprint(id)}`;
+  const suffix = `-${digest(id)}`;
   return id.replace(/[^\w-]/g, '').slice(0, MAX_PLACE_ID_LENGTH - suffix.length) + suffix;
 }
 

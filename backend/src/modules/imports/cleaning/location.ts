@@ -13,8 +13,11 @@ const FROM_OFFICE_MI = 150;
 const BORDER_DOUBT_MI = 5;
 
 export interface StatedLocation {
-  lat: number | undefined;
-  lng: number | undefined;
+  /** NaN where the source gives no number. */
+  lat: number;
+  lng: number;
+  /** What the source wrote where a point should be, if that could not be read. */
+  unreadablePoint?: string;
   /** Codes or names. */
   states: string[];
   /** Whether those come from mailing addresses, which may be a distant office's. */
@@ -25,8 +28,9 @@ export type Location = Point & { state: string };
 
 export function locate(stated: StatedLocation, landType: LandType): Location | { problem: string } {
   const { lat, lng } = stated;
-  if (lat === undefined || lng === undefined || !Number.isFinite(lat + lng)) {
-    return { problem: 'no usable point' };
+  if (!Number.isFinite(lat + lng)) {
+    const written = stated.unreadablePoint ? ` in "${stated.unreadablePoint}"` : '';
+    return { problem: `no usable point${written}` };
   }
   if (lat === 0 && lng === 0) return { problem: 'no usable point (0, 0)' };
 
@@ -45,7 +49,7 @@ export function locate(stated: StatedLocation, landType: LandType): Location | {
   const isInland = stateAt(point) !== undefined;
   if (miles > (isInland ? allowedInland : OFFSHORE_MI)) {
     return {
-      problem: `the point ${lat}, ${lng} is in ${found}, ${Math.round(miles)} miles from its stated state, ${states.join(' or ')}`,
+      problem: `the point ${lat}, ${lng} is ${isInland ? 'in' : 'off'} ${found}, ${Math.round(miles)} miles from its stated state, ${states.join(' or ')}`,
     };
   }
   const sourceDecides =

@@ -9,10 +9,13 @@ export const MAIN_PHONE_LABEL = 'Information';
 
 const BETWEEN_NUMBERS =
   / (?:or|and) (?=[(+\d])|[;|]|(?<=\d{4}|\)) ?[,/] ?(?! ?(?:ext|x|\d{1,4}$))/i;
+/** Nearly every cell is this, and searching it for numbers would cost more than all other cleaning. */
+const TEN_DIGITS = /^\(?([2-9]\d\d)\)?[ .-]?(\d{3})[ .-]?(\d{4})$/;
 const FAX = /\b(?:fax|facsimile)\b|^f$/i;
 const MAX_LABEL_LENGTH = 30;
 
 export function cleanPhones({ label, number }: Phone): Phone[] {
+  if (FAX.test(label)) return [];
   return readableLine(number.replace(/[\r\n]+/g, '|'))
     .split(BETWEEN_NUMBERS)
     .flatMap(part => phonesIn(part.trim(), readableLine(label)))
@@ -21,11 +24,14 @@ export function cleanPhones({ label, number }: Phone): Phone[] {
 
 /** Words beside a number become its label. A number that does not parse stays as it was typed. */
 function phonesIn(text: string, usualLabel: string): Phone[] {
+  if (TEN_DIGITS.test(text)) {
+    return [{ label: usualLabel, number: text.replace(TEN_DIGITS, '($1) $2-$3') }];
+  }
   const found = findPhoneNumbersInText(text, 'US');
   if (found.length === 0) {
     return /\d{3}/.test(text) && /[1-9]/.test(text) ? [{ label: usualLabel, number: text }] : [];
   }
-  const labelsComeFirst = /\p{L}/u.test(text.slice(0, found[0]?.startsAt));
+  const labelsComeFirst = text.includes(':') || /\p{L}/u.test(text.slice(0, found[0]?.startsAt));
   return found.map(({ number, startsAt, endsAt }, index) => {
     const beside = labelsComeFirst
       ? text.slice(found[index - 1]?.endsAt ?? 0, startsAt)

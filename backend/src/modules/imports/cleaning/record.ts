@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { uniqueBy } from '../lists';
 import type { ReadContext } from '../readers/reader';
-import type { Content, Details } from '../records';
+import { contentOf, type Content, type Details } from '../records';
 import { emptyReport, type Report } from '../report';
 import { loadEditorIdentities } from '../store/sourceRecords';
 import { overviewDeniesAccess } from './access';
@@ -33,10 +33,8 @@ export async function rowCleaner(
     const vouched = vouchedFor.get(row.id);
     const identity = checkIdentity(row, vouched ? emptyReport() : report) ?? vouched;
     if (!identity) return undefined;
-    const details = cleanDetails(row, vocabulary, report);
-    if (vouched || !overviewDeniesAccess(details.overview, details.activities.length > 0)) {
-      return { ...identity, ...details };
-    }
+    const content = contentOf(identity, cleanDetails(row, vocabulary, report));
+    if (vouched || !overviewDeniesAccess(content)) return content;
     report.skipped.push({
       where: row.where,
       id: row.id,

@@ -1,4 +1,5 @@
 /** Turns an agency's HTML or loose text into paragraphs that read well on a phone. */
+import { stripVTControlCharacters } from 'node:util';
 import { compile, type HtmlToTextOptions } from 'html-to-text';
 
 const UNREAD = ['img', 'map', 'iframe', 'style', 'script', 'noscript', 'form', 'select', 'hr'];
@@ -13,7 +14,7 @@ const OPTIONS: HtmlToTextOptions = {
       format: 'inlineSurround',
       options: { prefix: '\ue000', suffix: '\ue001' },
     },
-    { selector: 'li', format: 'block' },
+    { selector: 'li', format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
     { selector: 'ul', options: { itemPrefix: '• ' } },
     ...UNREAD.map(selector => ({ selector, format: 'skip' })),
     ...PARAGRAPHS.map(selector => ({ selector, format: 'paragraph' })),
@@ -34,15 +35,17 @@ const LONE_LINKS = /(?<=^|[.!?])(?:• )?(?: ?\ue000[^\ue000\ue001]{0,100}\ue001
 const CLICK_HERE =
   /(?<=^|[.!?] )[^.!?\n]{0,200}\bclick here\b[^.!?\n]{0,200}(?:[.!?]+(?: |$)|$)/gim;
 const LEAD_IN_TO_NOTHING = /\n[^\n.]{0,80}:\s*$/;
+/** Quotes left over from a spreadsheet, around a paragraph too long to be a quotation. */
+const QUOTED_PARAGRAPH = /^" ?([^"\n]{300,}[^"\s]) ?"$/gm;
 /** Exports lose the break between paragraphs ("the lake.Other trails"), and add some mid-sentence. */
-const RUN_ON_SENTENCE = /(?<=[a-z\d)]{2})([.!?])(?=[A-Z][a-z]*[ ,])(?!(?:Gov|Com|Org|Net)\b)/g;
+const RUN_ON_SENTENCE = /([.!?])(?=[A-Z][a-z]*[ ,])(?<=[a-z\d)]{2}.)(?!(?:Gov|Com|Org|Net)\b)/g;
 const BREAK_IN_SENTENCE =
-  /(?<=[a-z,])\n+(?=[a-z]+[ ,])|(?<= (?:a|an|and|as|by|for|from|in|of|or|the|to|with))\n+(?=\w)/g;
+  /\n(?<=[a-z,]\n)\n?(?=[a-z]+(?:[ ,—]|\.\s))|\n(?<= (?:a|an|and|as|by|for|from|in|of|or|the|to|with)\n)\n?(?=\w)/g;
 
 /** The text as typed, less what a database or a screen cannot hold. */
 export function printable(text: string): string {
   if (PLAIN_ASCII.test(text)) return text.trim();
-  return text
+  return stripVTControlCharacters(text)
     .toWellFormed()
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n')
     .replace(UNPRINTABLE, '')
@@ -59,6 +62,7 @@ export function readableText(text: string): string {
   return evenlySpaced(/click here/i.test(linkless) ? linkless.replace(CLICK_HERE, '') : linkless)
     .replace(BREAK_IN_SENTENCE, ' ')
     .replace(LEAD_IN_TO_NOTHING, '')
+    .replace(QUOTED_PARAGRAPH, '$1')
     .trim();
 }
 

@@ -4,6 +4,7 @@ import { checkIdentity } from '../cleaning/identity';
 import type { TypedPlace } from '../readers/placeRecords';
 import type { Correction, ReadContext } from '../readers/reader';
 import {
+  assertFitsOnPhone,
   editableOf,
   fingerprint,
   fingerprintsOf,
@@ -62,6 +63,7 @@ export async function applyCorrections(
     const given = givenFields(place, exported !== undefined);
     const changes = checkedChanges(differing(given, base), current, where, report);
     if (!changes) return [];
+    assertFitsOnPhone(changes, where);
     if (exported) noteNewerValues(where, given, changes, exported, latest, report);
 
     const changed = Object.keys(changes).length > 0;

@@ -10,7 +10,10 @@ const NPM_BANNER = /^(?:\s*> [^\n]*){1,2}/;
 export async function readJson(file: string): Promise<unknown> {
   let text = '';
   for await (const piece of readText(file, MAX_DOCUMENT_MB)) text += piece;
-  return parseJson(text.replace(NPM_BANNER, ''), file);
+  return parseJson(
+    text.replace(NPM_BANNER, banner => banner.replace(/.+/g, '')),
+    file,
+  );
 }
 
 /** The items of an array, a single object, or one object on each line. */
@@ -65,10 +68,14 @@ function parseJson(text: string, where: string): unknown {
     const { message } = error as SyntaxError;
     const position = Number(/position (\d+)/.exec(message)?.[1]);
     const endsEarly = message.includes('end of JSON') || position >= text.trimEnd().length;
+    const line =
+      text.includes('\n') && position
+        ? ` on line ${text.slice(0, position).split('\n').length}`
+        : '';
     throw new Error(
       endsEarly
         ? `${where} is cut off: its JSON ends too soon. Get the whole file again.`
-        : `${where} is not valid JSON: ${message}`,
+        : `${where} is not valid JSON${line}: ${message}`,
     );
   }
 }

@@ -6,10 +6,12 @@ import { MAX_STREAMED_MB, readText } from './text';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED_FOR_HEADER = 50;
+const MAX_ROW_MB = 20;
 const CSV_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
+  max_record_size: MAX_ROW_MB * 1e6,
 };
 
 export interface Row {

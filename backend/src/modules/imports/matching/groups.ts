@@ -71,13 +71,13 @@ export function findDoubles(
 /** The best pairs come first, so that a record joins its likeliest partner. */
 function likePairs(headings: readonly Heading[], isFresh: Standing['isFresh']): Pair[] {
   if (!canHoldDoubles(headings)) return [];
-  const candidates = headings.map((heading): Candidate => ({ ...heading, ...nameKeys(heading) }));
-  const pools = [...groupBy(candidates, each => each.core).values()];
+  const pools = [...groupBy(headings, heading => nameKeys(heading).core).values()];
   const pairs: Pair[] = [];
-  for (const pool of [...pools, candidates.filter(isParkServiceUnit)]) {
+  for (const pool of [...pools, headings.filter(isParkServiceUnit)]) {
     if (!canHoldDoubles(pool) || !pool.some(isFresh)) continue;
-    const nearest = indexByPoint(pool);
-    for (const a of pool.filter(isFresh)) {
+    const candidates = pool.map((each): Candidate => Object.assign(nameKeys(each), each));
+    const nearest = indexByPoint(candidates);
+    for (const a of candidates.filter(isFresh)) {
       for (const b of nearest(a, CANDIDATES_PER_RECORD, ANY_DISTANCE_MI)) {
         const found = a.placeId === b.placeId ? undefined : likeness(a, b);
         if (found) pairs.push({ a, b, likeness: found, miles: distanceMi(a, b) });

@@ -42,9 +42,9 @@ export function likeness(a: Candidate, b: Candidate): number | undefined {
   if (miles > Math.min(reachMi(a, b), reachMi(b, a))) return undefined;
   if (a.whole === b.whole) return LIKENESS.sameName;
 
-  const oneIsBare = a.whole === a.core || b.whole === b.core;
+  const designationsAgree = !a.designation || !b.designation || a.designation === b.designation;
   const isAlike =
-    a.core === b.core && a.landType === b.landType && (oneIsBare || a.source !== b.source);
+    a.core === b.core && a.landType === b.landType && (designationsAgree || a.source !== b.source);
   return isAlike && miles <= LOOSE_NAME_REACH_MI ? LIKENESS.sameCore : undefined;
 }
 

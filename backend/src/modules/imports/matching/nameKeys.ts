@@ -8,6 +8,8 @@ export interface NameKeys {
   /** The same without its designation: "whitesands" for White Sands National Park. */
   core: string;
   coreWords: string[];
+  /** Empty when the name has none. */
+  designation: string;
 }
 
 const SPELLINGS = new Map([
@@ -34,13 +36,18 @@ const SPELLINGS = new Map([
 const DESIGNATION =
   / (?:(?:national|state) (?!.*(?:trail|heritage|byway))(?:\w+ ){0,3}?(?:park|forest|monument(?: of america)?|memorial|refuge|area|site|beach|(?:lake|sea)shore|river|p?reserve|reservation|battlefield)|recreation (?:area|site)|park|unit)$/;
 
-export function nameKeys({ name }: Pick<Identity, 'name'>): NameKeys {
+export function nameKeys({ name, landType }: Identity): NameKeys {
   const whole = plainWords(name)
     .map(word => SPELLINGS.get(word) ?? word)
     .filter(Boolean)
     .join(' ');
-  const coreWords = whole.replace(DESIGNATION, '').split(' ');
-  return { whole: whole.replaceAll(' ', ''), core: coreWords.join(''), coreWords };
+  const designation = DESIGNATION.exec(whole)?.[0] ?? '';
+  const bare = whole.slice(0, whole.length - designation.length);
+  // Lists disagree on whether a state park's name includes its lake.
+  const coreWords = (
+    landType === 'state_park' ? bare.replace(/ (?:lake|reservoir)$/, '') : bare
+  ).split(' ');
+  return { whole: whole.replaceAll(' ', ''), core: coreWords.join(''), coreWords, designation };
 }
 
 const LOST_LETTER = /[?_\ufffd…]|\.{3}/;

@@ -19,7 +19,7 @@ export function mergeIdentity(
     const isFuller = lower.rank !== RANK.superseded && lower.name === `${higher.name} State Park`;
     return isFuller && higher.rank === RANK.other ? { ...higher, name: lower.name } : higher;
   });
-  const { name, landType, state, lat, lng } = { ...best, ...edited };
+  const { name, landType, state, lat, lng } = Object.assign({}, best, edited);
   return { name, landType, state, lat, lng };
 }
 
@@ -27,9 +27,13 @@ export function mergeContent(
   records: readonly (Ranked & { content: Content })[],
   { neighbors: _neighbors, ...edited }: Edit['fields'] = {},
 ): Content {
-  const contents = records.toSorted(byRank).map(record => record.content);
-  const identity = mergeIdentity(records.map(record => ({ ...record, ...record.content })));
-  return { ...contents.reduce(fillEmpty), ...identity, ...edited };
+  const content = records
+    .toSorted(byRank)
+    .map(record => record.content)
+    .reduce(fillEmpty);
+  const identity =
+    records.length > 1 && mergeIdentity(records.map(each => ({ ...each, ...each.content })));
+  return Object.assign({}, content, identity, edited);
 }
 
 function fillEmpty(higher: Content, lower: Content): Content {

@@ -1,15 +1,21 @@
 /** Brings the published places in line with their records and edits. */
+import { setImmediate } from 'node:timers/promises';
 import type { Place } from '@nearlands/contract';
 import type { Database } from '../../../db/connection';
 import { deletePlaces, writePlaces } from '../../places/writes';
 import { groupBy, inBatches } from '../lists';
-import type { Edit, Heading } from '../records';
+import type { Content, Edit, Heading } from '../records';
 import type { OnProgress } from '../report';
 import { loadEdits, saveVersions } from '../store/edits';
 import { loadPins, loadPlaces } from '../store/places';
 import { loadRecordsOfPlaces } from '../store/sourceRecords';
 import { mergeContent, mergeIdentity } from './merge';
 import { neighborsAmong, placesWithNewNeighbors, type Pin, type Pins } from './neighbors';
+
+interface Batch {
+  places: Place[];
+  replaced: Map<string, Place>;
+}
 
 /** `headings` holds at least every record of the places in `ids`. */
 export async function publish(
@@ -33,29 +39,40 @@ export async function publish(
     id => after.get(id) ?? [],
   );
   const now = Date.now();
+  const store = async ({ places, replaced }: Batch): Promise<void> => {
+    await saveVersions(
+      trx,
+      places.flatMap(place => replaced.get(place.id) ?? []),
+    );
+    await writePlaces(trx, places);
+    for (const { id } of places) outcome[replaced.has(id) ? 'changed' : 'added'].push(id);
+  };
+
+  let ready: Batch = { places: [], replaced: new Map() };
   let done = 0;
   for await (const pins of inBatches(due)) {
     const batchIds = pins.map(pin => pin.id);
     const records = await loadRecordsOfPlaces(trx, batchIds);
-    const published = await loadPlaces(
+    const replaced = await loadPlaces(
       trx,
       batchIds.filter(id => before.has(id)),
     );
-    const places = pins.flatMap((pin): Place | [] => {
+    const build = (pin: Pin): Place | [] => {
       const own = records.get(pin.id);
       if (!own) return [];
       const content = mergeContent(own, edits.get(pin.id)?.fields);
-      const nearby = [...content.nearby, ...neighborsOf(pin).map(asAttraction)];
-      return stamped({ id: pin.id, ...content, nearby }, published.get(pin.id), now) ?? [];
-    });
-    await saveVersions(
-      trx,
-      places.flatMap(place => published.get(place.id) ?? []),
-    );
-    await writePlaces(trx, places);
-    for (const { id } of places) outcome[published.has(id) ? 'changed' : 'added'].push(id);
+      content.nearby = [...content.nearby, ...neighborsOf(pin).map(asAttraction)];
+      return stamped(pin.id, content, replaced.get(pin.id), now) ?? [];
+    };
+    // PostgreSQL writes one batch while the next is built.
+    const [, places] = await Promise.all([
+      store(ready),
+      setImmediate().then(() => pins.flatMap(build)),
+    ]);
+    ready = { places, replaced };
     onProgress?.('Publishing', (done += pins.length), due.length);
   }
+  await store(ready);
   return outcome;
 }
 
@@ -89,13 +106,15 @@ function asAttraction({ id, name, lat, lng }: Pin): Place['nearby'][number] {
 
 /** Undefined when nothing changed. The time always moves on, since it names the version. */
 function stamped(
-  place: Omit<Place, 'updatedAt'>,
+  id: string,
+  content: Content,
   old: Place | undefined,
   now: number,
 ): Place | undefined {
-  if (old && JSON.stringify({ ...place, updatedAt: old.updatedAt }) === JSON.stringify(old)) {
-    return undefined;
-  }
-  const time = old ? Math.max(now, Date.parse(old.updatedAt) + 1) : now;
-  return { ...place, updatedAt: new Date(time).toISOString() };
+  const place: Place = Object.assign({ id }, content, { updatedAt: old?.updatedAt ?? '' });
+  if (old && JSON.stringify(place) === JSON.stringify(old)) return undefined;
+  place.updatedAt = new Date(
+    old ? Math.max(now, Date.parse(old.updatedAt) + 1) : now,
+  ).toISOString();
+  return place;
 }

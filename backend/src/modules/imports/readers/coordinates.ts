@@ -26,9 +26,9 @@ const DEGREES = new RegExp(
 );
 const GROUPED_THOUSANDS = /^-?\d{1,3}(?:(?:,\d{3}){2,}(?:\.\d+)?|,\d{3}\.\d+)$/;
 
-/** Reads -109.55, -109,55, 109.55° W and 109°33'00"W alike. NaN for anything else. */
+/** Reads -109.55, -109,55, (109.55), 109.55° W and 109°33'00"W alike. NaN for anything else. */
 export function readDegrees(cell: string): number {
-  const text = cell.trim().replace(/^[−–]/, '-');
+  const text = cell.trim().replace(/^[−–](.*)|^\((.*)\)$/, '-$1$2');
   if (GROUPED_THOUSANDS.test(text)) return Number(text.replaceAll(',', ''));
   const [, before = '', whole, minutes = '0', seconds = '0', after = ''] = DEGREES.exec(text) ?? [];
   if (!whole) return NaN;

@@ -2,21 +2,20 @@
 import { distanceMi, type Point } from '@nearlands/contract';
 import { vocabularyWith, type Amenity } from '../cleaning/activities';
 import { recordId } from '../cleaning/identity';
-import { cleanName } from '../cleaning/names';
 import { MAIN_PHONE_LABEL } from '../cleaning/phones';
 import { rowCleaner, type RawRow } from '../cleaning/record';
-import { stateCode } from '../cleaning/stateOutlines';
-import type { Row } from '../files/table';
+import { plainWords } from '../cleaning/text';
 import { append } from '../lists';
 import { RANK } from '../records';
 import type { Report } from '../report';
-import { amenitiesOf, landTypeOf, reasonToLeaveOut } from './mappedCells';
+import { amenitiesOf, keyOf, landTypeOf, nameReader, reasonToLeaveOut } from './mappedCells';
 import { hasPoint, readMappedRows } from './mappedRows';
 import type { Mapping } from './mapping';
 import type { Reader } from './reader';
 
 /** Rows that share a name are one park within this many miles, and namesakes beyond it. */
 const SAME_PARK_MI = { local: 1, other: 30 };
+const MAX_NAMESAKES = 1000;
 const NO_VALUE = /^(?:n\/?a|none|null|<null>|unknown|tbd|-+)$/i;
 const TEXT_COLUMNS = ['state', 'overview', 'hours', 'phone', 'website'] as const;
 
@@ -26,6 +25,7 @@ interface Park extends Partial<Record<(typeof TEXT_COLUMNS)[number], string>> {
   name: string;
   landType: Mapping['landType'];
   point: Point;
+  unreadablePoint?: string;
   amenities: Amenity[];
 }
 
@@ -64,72 +64,85 @@ async function gatherParks(
   const { columns } = mapping;
   const parks = new Map<string, Park[]>();
   const nameOf = nameReader(mapping);
+  // Every park is held until the last row, so parks share one copy of each plain amenity.
+  const copies = new Map<string, Amenity>();
+  const shared = (amenity: Amenity): Amenity => {
+    if (amenity.description) return amenity;
+    if (!copies.has(amenity.word)) copies.set(amenity.word, amenity);
+    return copies.get(amenity.word) ?? amenity;
+  };
+
   for (const file of files) {
     for await (const row of readMappedRows(file, mapping)) {
       const { where, point } = row;
       const name = nameOf(row);
       const key = keyOf(row, name, mapping);
-      const reason =
-        reasonToLeaveOut(row, mapping) ?? (key ? '' : `no ${columns.key?.join(' or ') ?? 'name'}`);
+      const id = recordId(mapping.source, key);
+      const namesakes = parks.get(id) ?? [];
+      const reason = reasonToLeaveOut(row, mapping) ?? keyProblem(key, name, namesakes, mapping);
       if (reason) {
         report.skipped.push({ where, name, reason });
         continue;
       }
 
-      const id = recordId(mapping.source, key);
-      let park = parks.get(id)?.find(other => isSamePark(other, name, point, mapping));
+      let park = namesakes.find(other => isSamePark(other, point, mapping));
       if (!park) {
         park = { where, name, landType: landTypeOf(row, mapping), point, amenities: [] };
         append(parks, id, park);
       }
       park.name ||= name;
-      if (!hasPoint(park.point)) park.point = point;
+      if (!hasPoint(park.point)) {
+        park.point = point;
+        park.unreadablePoint = [columns.lat, columns.lng, columns.wkt]
+          .map(row.cell)
+          .join(' ')
+          .trim()
+          .slice(0, 60);
+      }
       for (const field of TEXT_COLUMNS) {
         park[field] ||= row.cell(columns[field]).replace(NO_VALUE, '');
       }
-      for (const amenity of amenitiesOf(row, mapping)) park.amenities.push(amenity);
+      park.amenities = [...new Set(park.amenities.concat(amenitiesOf(row, mapping).map(shared)))];
     }
   }
   return parks;
 }
 
-function nameReader({ columns, replaceInNames }: Mapping): (row: Row) => string {
-  const replacements = Object.entries(replaceInNames).map(([words, by]) => {
-    const literal = words.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-    return { words: new RegExp(`(?<![\\p{L}\\d])${literal}(?![\\p{L}\\d])`, 'giu'), by };
-  });
-  return row =>
-    replacements.reduce(
-      (name, { words, by }) =>
-        name
-          .replace(words, () => by)
-          .replace('  ', ' ')
-          .trim(),
-      cleanName(row.cell(columns.name)),
+function keyProblem(key: string, name: string, namesakes: Park[], { columns }: Mapping): string {
+  const keyName = columns.key?.join(' and ') ?? 'name';
+  const [first] = namesakes;
+  if (!key) return `no ${keyName}`;
+  if (namesakes.length >= MAX_NAMESAKES) {
+    throw new Error(
+      `${first?.where}: over ${MAX_NAMESAKES} parks are named "${name}". Check the mapping's name column.`,
     );
+  }
+  const differs =
+    name && first?.name && plainWords(name).join('') !== plainWords(first.name).join('');
+  return differs ? `it has the same ${keyName} as ${first.name} (${first.where})` : '';
 }
 
-/** A file without a key column is keyed by name and state. Spreadsheets may turn 12 into 12.0. */
-function keyOf({ cell }: Row, name: string, { columns }: Mapping): string {
-  const parts = columns.key?.map(column => cell(column).replace(/^(\d+)\.0+$/, '$1'));
-  if (parts) return parts.join(' ').trim();
-  return name && `${name} ${stateCode(cell(columns.state)) ?? cell(columns.state)}`;
-}
-
-/** The source's own key is believed, unless both the name and the point say otherwise. */
-function isSamePark(park: Park, name: string, point: Point, { columns }: Mapping): boolean {
-  if (columns.key && !columns.key.includes(columns.name) && park.name === name) return true;
+/** A key of the source's own names one park, however far apart its rows lie. */
+function isSamePark(park: Park, point: Point, { columns }: Mapping): boolean {
+  if (columns.key && !columns.key.includes(columns.name)) return true;
   if (!hasPoint(park.point) || !hasPoint(point)) return true;
   const reach = park.landType === 'local_park' ? SAME_PARK_MI.local : SAME_PARK_MI.other;
   return distanceMi(park.point, point) <= reach;
 }
 
 function rowOf(id: string, park: Park, mapping: Mapping): RawRow {
-  const { point, state, phone = '', hours = '', website = '', ...rest } = park;
+  const { where, name, landType, point, unreadablePoint, state, overview, amenities } = park;
+  const { phone = '', hours = '', website = '' } = park;
   return {
-    ...rest,
-    ...point,
     id,
+    where,
+    name,
+    landType,
+    overview,
+    amenities,
+    lat: point.lat,
+    lng: point.lng,
+    unreadablePoint,
     states: (state || (mapping.state ?? '')).split(/[,;/]/),
     phones: [{ label: MAIN_PHONE_LABEL, number: phone }],
     seasonality: /^\d/.test(hours) ? `Hours: ${hours}` : hours,

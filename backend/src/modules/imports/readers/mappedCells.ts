@@ -1,13 +1,38 @@
-/** Applies a mapping's rules to one row: its amenities, its land type, and whether to leave it out. */
+/** Applies a mapping's rules to one row: its name, key, amenities and land type, or why to skip it. */
 import type { LandType } from '@nearlands/contract';
 import { labelDeniesAccess } from '../cleaning/access';
 import type { Amenity } from '../cleaning/activities';
+import { cleanName } from '../cleaning/names';
+import { stateCode } from '../cleaning/stateOutlines';
 import { plainWords } from '../cleaning/text';
 import type { Row } from '../files/table';
 import type { Condition, Mapping } from './mapping';
 
 const YES = /^(?:y|t|true|x|✓|✔|0*[1-9]\d*(?:[.,]\d+)?|0?[.,]0*[1-9]\d*|yes\b[\s,:;.–-]*(.*))$/is;
 const NO = /^(?:|n|f|false|0+(?:[.,]0+)?|no\b.*|none|n\/?a|null|<null>|unknown|-+)$/is;
+
+export function nameReader({ columns, replaceInNames }: Mapping): (row: Row) => string {
+  const replacements = Object.entries(replaceInNames).map(([words, by]) => {
+    const literal = words.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+    return { words: new RegExp(`(?<![\\p{L}\\d])${literal}(?![\\p{L}\\d])`, 'giu'), by };
+  });
+  return row =>
+    replacements.reduce(
+      (name, { words, by }) =>
+        name
+          .replace(words, () => by)
+          .replace('  ', ' ')
+          .trim(),
+      cleanName(row.cell(columns.name)),
+    );
+}
+
+/** A file without a key column is keyed by name and state. Spreadsheets turn 012 into 12 or 12.0. */
+export function keyOf({ cell }: Row, name: string, { columns }: Mapping): string {
+  const parts = columns.key?.map(column => cell(column).replace(/^0{0,9}(\d+)(?:\.0+)?$/, '$1'));
+  if (parts) return parts.join(' ').trim();
+  return name && `${name} ${stateCode(cell(columns.state)) ?? cell(columns.state)}`;
+}
 
 /** A yes may carry a remark, as in "Yes - bank fishing only". A value that is neither is reported. */
 export function amenitiesOf({ cell }: Row, { amenities }: Mapping): Amenity[] {

@@ -77,8 +77,8 @@ function describedActivities(things: ThingToDo[]): RawDetails['amenities'] {
     description: own
       .filter(thing => thing.shortDescription)
       .slice(0, THINGS_PER_ACTIVITY)
-      .map(thing => `${thing.title}: ${thing.shortDescription}`)
-      .join('\n\n'),
+      .map(thing => `<p>${thing.title}: ${thing.shortDescription.replace(/^<p>/i, '')}`)
+      .join(''),
   }));
 }
 

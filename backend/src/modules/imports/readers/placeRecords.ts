@@ -6,14 +6,19 @@ import { stateCode } from '../cleaning/stateOutlines';
 import { printable } from '../cleaning/text';
 import { checked, readJsonRecords } from '../files/json';
 import { uniqueBy } from '../lists';
-import { emptyDetails, RANK, splitNearby, type ReadRecord } from '../records';
+import { contentOf, RANK, type ReadRecord } from '../records';
 import type { Report } from '../report';
+import { readDegrees } from './coordinates';
 
 const { shape } = placeSchema;
 const strictList = <Shape extends z.ZodRawShape>(
   list: z.ZodArray<z.ZodObject<Shape>>,
 ): z.ZodArray<z.ZodObject<Shape, z.core.$strict>> => z.array(list.element.strict());
 
+const degreesSchema = z.union(
+  [z.number(), z.null(), z.string().transform(readDegrees)],
+  'must be a number',
+);
 const activitySchema = z.preprocess(
   value => (typeof value === 'string' ? { code: value } : value),
   z.strictObject({ code: activityCodeSchema, description: z.string().default('') }),
@@ -24,8 +29,9 @@ const typedPlaceSchema = z
   .strictObject({
     ...shape,
     state: z.string().transform(stateCode).pipe(z.string('must be a US state or territory')),
-    lat: z.number().nullable(),
-    lng: z.number().nullable(),
+    name: shape.name.transform(name => name.replace(/\s+/g, ' ')),
+    lat: degreesSchema,
+    lng: degreesSchema,
     activities: z.array(activitySchema).transform(all => uniqueBy(all, each => each.code)),
     phones: strictList(shape.phones),
     lodging: strictList(shape.lodging),
@@ -64,7 +70,7 @@ export function newRecord(
   { where, place }: TypedPlace,
   report: Report,
 ): ReadRecord | undefined {
-  const { id, name, landType, state, lat, lng, nearby = [], updatedAt: _at, ...details } = place;
+  const { id, name, landType, state, lat, lng } = place;
   if (!name || !landType) {
     throw new Error(
       `${where}: no place has the id ${id}, and a new place needs ${name ? 'a landType' : 'a name'}.`,
@@ -81,12 +87,7 @@ export function newRecord(
   };
   const identity = checkIdentity(stated, report);
   if (!identity) return undefined;
-  const content = {
-    ...identity,
-    ...emptyDetails(),
-    ...details,
-    nearby: splitNearby(nearby).nearby,
-  };
+  const content = contentOf(identity, place);
   return { source, id, rank: RANK[source], sameAs: null, content, where };
 }
 
