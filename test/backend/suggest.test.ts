@@ -12,6 +12,8 @@ import { makePlace } from '../support/places';
 
 const places = [
   ['Yellowstone National Park', 'WY', 'national_park'],
+  ['Yosemite National Park', 'CA', 'national_park'],
+  ['Hot Springs National Park', 'AR', 'national_park'],
   ['Grand Teton National Park', 'WY', 'national_park'],
   ['Wrangell - St Elias National Park & Preserve', 'AK', 'national_park'],
   ['Hawaiʻi Volcanoes National Park', 'HI', 'national_park'],
@@ -52,6 +54,12 @@ test.each([
   ['hagatna guam', 'Hagåtña, GU'],
   ['pago pago', 'Pago Pago, AS'],
   ['cruz bay virgin islands', 'Cruz Bay, VI'],
+  ['spring', 'Spring, TX'],
+  ['Leon, IA', 'Leon, IA'],
+  ['leonia', 'Leonia, NJ'],
+  ['yosemite', 'Yosemite National Park, CA'],
+  ['Hot Springs, AR', 'Hot Springs, AR'],
+  ['hot springs arkansas', 'Hot Springs, AR'],
   ['saipan', 'Saipan, MP'],
   ['Yellowstone', 'Yellowstone National Park, WY'],
   ['teton national', 'Grand Teton National Park, WY'],

@@ -17,6 +17,8 @@ export interface Entry {
   size: number;
   directory: Directory;
   row: number;
+  /** The key of its whole label, once that has been worked out. */
+  identity?: string;
 }
 
 export function labelOf({ name, state, zip }: Location): string {

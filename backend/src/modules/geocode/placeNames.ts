@@ -21,17 +21,20 @@ const KIND_WORDS = new Set(['national', 'state', 'park', 'recreation', 'wildlife
 const MAX_SKIPPED_WORDS = 4;
 const LATER_WORD_PENALTY = 20;
 
-/** A place larger than a local park is also found by a later word: "Teton", "Smoky". */
 export function filePlace(directory: Directory, place: PlaceSummary): void {
   const words = wordsOf(place.name);
   const size = SIZES[place.landType];
-  directory.add(place, keysOf(words), size);
-  if (place.landType === 'local_park') return;
+  if (place.landType === 'local_park') return directory.add(place, keysOf(words), size);
 
-  const laterKeys: string[] = [];
-  for (let start = 1; start < words.length && start <= MAX_SKIPPED_WORDS; start++) {
-    if (KIND_WORDS.has(words[start]!)) break;
-    laterKeys.push(...keysOf(words.slice(start)));
-  }
+  const kindAt = words.findIndex((word, at) => at > 0 && KIND_WORDS.has(word));
+  const ownWords = kindAt > 0 ? words.slice(0, kindAt) : words;
+  // "Yosemite" is as exact a name for the park as it is for the town in Kentucky.
+  const shortKeys = / National Park\b/.test(place.name) ? keysOf(ownWords) : [];
+  directory.add(place, [...keysOf(words), ...shortKeys], size);
+
+  // These find it by a later word: "Teton", "Smoky".
+  const laterKeys = ownWords
+    .slice(1, MAX_SKIPPED_WORDS + 1)
+    .flatMap((_word, at) => keysOf(words.slice(at + 1)));
   if (laterKeys.length > 0) directory.add(place, laterKeys, size / LATER_WORD_PENALTY);
 }

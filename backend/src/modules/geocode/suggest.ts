@@ -21,40 +21,59 @@ const FINAL_ZIP = /\b(\d{5})(-\d{0,4})?\s*$/;
 /** Best first. A ZIP code at the end settles even a whole street address. */
 export function suggest(directories: Directory[], text: string): Location[] {
   const zip = FINAL_ZIP.exec(text)?.[1] ?? '';
-  const lists = [zip, text].map(part => replayTyping(directories, readTyped(part)));
-  return [...fill(new Map(), lists).values()].map(locationOf);
+  const lists = [zip, text].map(part => replayTyping(directories, part));
+  return firstDistinct(lists, MAX_SUGGESTIONS).map(locationOf);
 }
 
-/**
- * Builds the list letter by letter. What was shown stays while it matches, so typing on never drops
- * an answer; the room that is freed goes to exact matches, and then to the largest.
- */
-function replayTyping(directories: Directory[], typed: Typed): Entry[] {
-  const shown = new Map<string, Entry>();
+/** Builds the list letter by letter, as the visitor saw it, so that typing on drops no answer. */
+function replayTyping(directories: Directory[], text: string): Entry[] {
+  const typed = readTyped(text);
   const shelves = directories.map(directory => directory.entriesLike(typed.key));
   let matching = new Array<Entry>().concat(...shelves).sort(largerFirst);
+  let shown: Entry[] = [];
 
   for (let length = MIN_SUGGEST_LENGTH; length <= typed.key.length; length++) {
     const soFar = { ...typed, key: typed.key.slice(0, length) };
-    for (const [identity, entry] of shown) if (!matches(entry, soFar)) shown.delete(identity);
-    matching = matching.filter(entry => matches(entry, soFar));
-    fill(shown, [matching.filter(entry => isExact(entry, soFar)), matching]);
+    if (length > MIN_SUGGEST_LENGTH) matching = matching.filter(entry => matches(entry, soFar));
+    shown = nextList(shown, matching, soFar);
   }
 
-  const exactness = (entry: Entry): number => Number(isExact(entry, typed));
-  return [...shown.values()].sort((a, b) => exactness(b) - exactness(a) || largerFirst(a, b));
+  const fit = (entry: Entry): number =>
+    isExact(entry, typed) ? 1 + Number(isWholeLabel(entry, typed)) : 0;
+  return shown.sort((a, b) => fit(b) - fit(a) || largerFirst(a, b));
 }
 
-/** Adds entries until the list is full. "Saint Louis, MO" and "St. Louis, MO" count as one. */
-function fill(shown: Map<string, Entry>, lists: Entry[][]): Map<string, Entry> {
+/** What was shown stays while it matches. Free seats go to exact matches, then to the largest. */
+function nextList(shown: Entry[], matching: Entry[], typed: Typed): Entry[] {
+  const kept = matching.filter(({ directory, row }) =>
+    shown.some(entry => entry.row === row && entry.directory === directory),
+  );
+  const exact = matching.filter(entry => isExact(entry, typed));
+  const allButOne = firstDistinct([kept, exact, matching], MAX_SUGGESTIONS - 1);
+  // If all of these begin with "spring", none will leave to make room for Spring. It gets in now.
+  const stems = matching
+    .filter(({ key }) =>
+      allButOne.every(entry => entry.key.length > key.length && entry.key.startsWith(key)),
+    )
+    .sort((a, b) => a.key.length - b.key.length);
+  return firstDistinct([allButOne, kept, exact, stems, matching], MAX_SUGGESTIONS);
+}
+
+function firstDistinct(lists: Entry[][], count: number): Entry[] {
+  const chosen = new Map<string, Entry>();
   for (const list of lists) {
     for (const entry of list) {
-      if (shown.size === MAX_SUGGESTIONS) return shown;
-      const identity = keysOf(wordsOf(labelOf(locationOf(entry))))[0]!;
-      if (!shown.has(identity)) shown.set(identity, entry);
+      if (chosen.size === count) break;
+      entry.identity ??= identityOf(labelOf(locationOf(entry)));
+      if (!chosen.has(entry.identity)) chosen.set(entry.identity, entry);
     }
   }
-  return shown;
+  return [...chosen.values()];
+}
+
+/** Equal for "Saint Louis, MO" and "St. Louis, MO". */
+function identityOf(label: string): string {
+  return keysOf(wordsOf(label))[0]!;
 }
 
 function readTyped(text: string): Typed {
@@ -81,4 +100,10 @@ function isExact(entry: Entry, typed: Typed): boolean {
   const { key } = entry;
   if (typed.key.length <= key.length) return typed.key.length === key.length;
   return namesState(typed.key.slice(key.length), locationOf(entry).state);
+}
+
+/** For an exact match: whether it has its full name and its state. "Leon, IA" is not Leonia's. */
+function isWholeLabel(entry: Entry, typed: Typed): boolean {
+  const { key } = entry;
+  return typed.key.length > key.length && keysOf(wordsOf(locationOf(entry).name)).includes(key);
 }
