@@ -20,6 +20,12 @@ export class NumberColumn {
   at(row: number): number {
     return this.values[row]!;
   }
+
+  /** `order` names each row once. */
+  reorder(order: number[]): void {
+    const before = this.values.slice(0, this.length);
+    order.forEach((from, to) => (this.values[to] = before[from]!));
+  }
 }
 
 export class TextColumn {

@@ -1,18 +1,16 @@
 /** A Fastify instance with all that routes share: checks, limits, compression, errors and the log. */
 import { maxHeaderSize } from 'node:http';
-import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
 import type { Api } from './api';
+import { gzipAnswer } from './compression';
 import { createErrorHandler, MAX_BODY_BYTES } from './errors';
 import { addOpenApi } from './openApi';
 
 const REQUEST_ARRIVAL_MS = 30_000;
-/** Up to this size, compressing at once costs less than setting up a stream for it. */
-const INLINE_GZIP_BYTES = 256 * 1024;
 const COUNTED_ADDRESSES = 50_000;
 
 export async function createApi(settings: Settings, log: Log): Promise<Api> {
@@ -44,12 +42,7 @@ export async function createApi(settings: Settings, log: Log): Promise<Api> {
 
   hangUpWhenClosing(api);
 
-  await api.register(compress, {
-    encodings: ['gzip'],
-    globalDecompression: false,
-    zlibOptions: { level: 1 },
-    syncThreshold: INLINE_GZIP_BYTES,
-  });
+  api.addHook('onSend', gzipAnswer);
   await api.register(rateLimit, {
     max: settings.readsPerMinute,
     timeWindow: '1 minute',

@@ -28,6 +28,7 @@ export class SearchIndex {
   private readonly lngs = new NumberColumn();
   private readonly activityBits = new NumberColumn();
   private readonly landTypeBits = new NumberColumn();
+  private idRows = new Uint32Array();
   private tree = new KDBush(0).finish();
 
   add(place: PlaceSummary): void {
@@ -38,12 +39,14 @@ export class SearchIndex {
     this.landTypeBits.push(bitsOf([place.landType], LAND_TYPES));
   }
 
-  /** Makes the places that were added findable. */
+  /** Call it once, after the last `add`. */
   finish(): void {
-    const { lats, lngs } = this;
-    this.tree = new KDBush(lats.length);
-    for (let row = 0; row < lats.length; row++) this.tree.add(lngs.at(row), lats.at(row));
-    this.tree.finish();
+    const { lats, lngs, activityBits, landTypeBits } = this;
+    // A tree lists neighbors together. In that order, a search reads memory in a few short runs.
+    const order = buildTree(lats, lngs).range(-180, -90, 180, 90);
+    for (const column of [lats, lngs, activityBits, landTypeBits]) column.reorder(order);
+    this.idRows = Uint32Array.from(order);
+    this.tree = buildTree(lats, lngs);
   }
 
   /** The first `count` matches by distance and then id, and how many there are. Both stop at 1000. */
@@ -71,7 +74,10 @@ export class SearchIndex {
   ): { id: string; miles: number }[] {
     const withinKm = (withinMi + SLACK_MI) * TREE_KM_PER_MI;
     const rows = around(this.tree, search.lng, search.lat, count, withinKm, this.filterFor(search));
-    return rows.map(row => ({ id: this.ids.at(row), miles: this.milesTo(row, search) }));
+    return rows.map(row => ({
+      id: this.ids.at(this.idRows[row]!),
+      miles: this.milesTo(row, search),
+    }));
   }
 
   /** Counting needs no order, so it looks in growing boxes until one holds enough. */
@@ -107,6 +113,12 @@ export class SearchIndex {
       return needsAll ? offered === wanted : offered !== 0;
     };
   }
+}
+
+function buildTree(lats: NumberColumn, lngs: NumberColumn): KDBush {
+  const tree = new KDBush(lats.length);
+  for (let row = 0; row < lats.length; row++) tree.add(lngs.at(row), lats.at(row));
+  return tree.finish();
 }
 
 /** One bit for each code, so a list of codes can be 32 long. */
