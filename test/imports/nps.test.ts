@@ -153,6 +153,14 @@ test('one page of a longer list adds to the campgrounds, and the whole list repl
   expect(await lodgingNames()).toEqual(['Norris']);
 });
 
+test('a unit lists at most 40 sights', async () => {
+  await bench.nps(
+    [npsPark()],
+    Array.from({ length: 60 }, (_, index) => sight(`Geyser ${index}`)),
+  );
+  expect((await bench.place('nps-yell')).nearby).toHaveLength(40);
+});
+
 test('a unit missing from newer pages is reported and stays', async () => {
   const teton = npsPark({
     parkCode: 'grte',

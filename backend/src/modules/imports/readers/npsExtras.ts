@@ -8,6 +8,8 @@ import type { Report } from '../report';
 import type { Campground, Listing, NpsPages, Sight, ThingToDo } from './npsPages';
 
 const THINGS_PER_ACTIVITY = 3;
+/** Keeps a large unit's page, and each search that returns it, small. */
+const MAX_LISTED = 40;
 
 export function extrasByUnit(
   pages: NpsPages,
@@ -95,8 +97,10 @@ export function withExtras(
     old: Item[] = [],
     keyOf: (item: Item) => string,
   ): Item[] => {
-    if (items.length > 0 && listing.items.length >= listing.total) return items;
-    return [...new Map([...old, ...items].map(item => [keyOf(item), item])).values()];
+    if (items.length > 0 && listing.items.length >= listing.total)
+      return items.slice(0, MAX_LISTED);
+    const byKey = new Map([...old, ...items].map(item => [keyOf(item), item]));
+    return [...byKey.values()].slice(0, MAX_LISTED);
   };
   const described =
     added.activities.length > 0
