@@ -10,6 +10,7 @@ import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createAppStore } from './store';
 import { resume } from './store/launch';
+import { storeFilters } from './store/search/filters';
 import { colors } from './theme';
 import type { Services } from './types/services';
 
@@ -25,13 +26,16 @@ export function App({ services }: { services: Services }): ReactElement {
     return () => subscription.remove();
   }, [store]);
 
+  // The view is remembered, so a map that crashed would otherwise crash every new start too.
+  const leaveMapView = (): void => void store.dispatch(storeFilters({ view: 'list' }));
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <Provider store={store}>
             <StatusBar barStyle="light-content" />
-            <CrashGuard>
+            <CrashGuard onCrash={leaveMapView}>
               <RootNavigator />
               <Notices />
             </CrashGuard>

@@ -28,7 +28,7 @@ function tabOptions(
       <Icon name={focused ? focusedIcon : icon} size={24} color={color} />
     ),
     tabBarBadge: unsentCount || undefined,
-    tabBarAccessibilityLabel: unsentCount > 0 ? `${title}, ${unsentCount} unsent` : title,
+    tabBarAccessibilityLabel: unsentCount > 0 ? `Unsent feedback: ${unsentCount}. ${title}` : title,
   };
 }
 
@@ -73,5 +73,5 @@ export function Tabs(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: 2, borderTopWidth: 1 },
-  badge: { fontFamily: fonts.semiBold, fontSize: 12, color: colors.onAction },
+  badge: { end: -8, fontFamily: fonts.semiBold, fontSize: 12, color: colors.onAction },
 });

@@ -1,4 +1,5 @@
-/** How distances and radii read in the user's unit. */
+/** Distances and radii: their order, and how they read in the user's unit. */
+import { distanceMi, type Point } from '@nearlands/contract';
 import type { DistanceUnit } from '../types/settings';
 
 export const RADIUS_STEPS_MI = [10, 25, 50, 100, 250];
@@ -12,6 +13,10 @@ export function distanceFigure(miles: number, unit: DistanceUnit): string {
 
 export function formatDistance(miles: number, unit: DistanceUnit): string {
   return `${distanceFigure(miles, unit)} ${unit}`;
+}
+
+export function byDistanceFrom<Spot extends Point>(origin: Point, spots: Spot[]): Spot[] {
+  return [...spots].sort((a, b) => distanceMi(origin, a) - distanceMi(origin, b));
 }
 
 export function widerRadiusMi(radiusMi: number): number | undefined {

@@ -13,7 +13,7 @@ export interface QueueSituation {
 
 const FAULT_WORDS: Record<DeliveryFault, string> = {
   noAnswer: 'No answer from the server',
-  intercepted: 'Blocked by the network or a Wi-Fi sign-in page',
+  intercepted: 'Blocked by a network or its sign-in page',
   busy: 'The server was too busy',
   serverError: 'The server had a problem',
   rejected: 'The server turned it down',

@@ -11,7 +11,7 @@ import { ACTIVITY_INFO } from '../data/activities';
 import { LAND_TYPE_INFO } from '../data/landTypes';
 import type { Origin, Search, SearchResults, ShownResults } from '../types/search';
 import type { DistanceUnit } from '../types/settings';
-import { formatDistance } from './distance';
+import { byDistanceFrom, formatDistance } from './distance';
 import { dotted } from './words';
 
 /** Cached "Near me" results still count as from here within this distance. */
@@ -44,7 +44,7 @@ export function viewCached(
   if (!origin || distanceMi(origin, search.origin) > SAME_POSITION_MI) {
     return { search, places, total, nextOffset: null, earlierPositionAt: savedAt };
   }
-  const nearestFirst = [...places].sort((a, b) => distanceMi(origin, a) - distanceMi(origin, b));
+  const nearestFirst = byDistanceFrom(origin, places);
   return { search: { ...search, origin }, places: nearestFirst, total, nextOffset: null };
 }
 

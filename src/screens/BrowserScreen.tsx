@@ -45,7 +45,7 @@ export function BrowserScreen({ route, navigation }: RootScreenProps<'Browser'>)
       <View style={styles.bar}>
         <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />
         <View style={surfaces.fill}>
-          <AppText role="heading" variant="strong" numberOfLines={1}>
+          <AppText level={1} variant="strong" numberOfLines={1}>
             {page.title || route.params.title}
           </AppText>
           <AppText variant="small" color={colors.softInk} numberOfLines={1} ellipsizeMode="head">

@@ -9,16 +9,14 @@ import { Results } from '../components/find/Results';
 import { SuggestionPanel } from '../components/find/SuggestionPanel';
 import { useLocationEntry } from '../hooks/useLocationEntry';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { selectMayLocate } from '../store/location';
+import { selectSearchStatus } from '../store/search/slice';
 import { searchNearMe } from '../store/search/thunks';
 import { colors, space, surfaces } from '../theme';
 
 export function FindScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { text, setText, suggestions, choose, submit } = useLocationEntry();
-  const needsEntry = useAppSelector(
-    state => !selectMayLocate(state) && state.filters.origin?.kind !== 'entered',
-  );
+  const needsEntry = useAppSelector(state => selectSearchStatus(state) === 'noOrigin');
   const input = useRef<TextInput>(null);
   const focusEntry = useCallback(() => input.current?.focus(), []);
   const isSuggesting = suggestions.status !== 'tooShort';

@@ -1,5 +1,5 @@
 /** First launch: says what the location is for, and asks for it. */
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Landscape } from '../components/art/Landscape';
@@ -9,8 +9,7 @@ import { Card } from '../components/common/Card';
 import { ListRow } from '../components/common/ListRow';
 import { APP_NAME } from '../config';
 import { useAppDispatch } from '../hooks/useStore';
-import { askPermission } from '../store/location';
-import { changeSettings } from '../store/settings';
+import { finishOnboarding } from '../store/launch';
 import { colors, space } from '../theme';
 
 /** What the words and the buttons need; the scene takes the rest. */
@@ -21,7 +20,6 @@ export function OnboardingScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const finish = (): void => void dispatch(changeSettings({ onboarded: true }));
 
   return (
     <ScrollView
@@ -34,7 +32,7 @@ export function OnboardingScreen(): ReactElement {
         height={Math.max(MIN_SCENE_HEIGHT, height - bottom - CONTENT_HEIGHT)}
       />
       <View style={styles.words}>
-        <AppText role="heading" variant="hero">
+        <AppText level={1} variant="hero">
           {APP_NAME}
         </AppText>
         <AppText variant="lead">Parks and public lands near you, by what you want to do.</AppText>
@@ -47,8 +45,15 @@ export function OnboardingScreen(): ReactElement {
         </Card>
       </View>
       <View style={styles.buttons}>
-        <Button label="Allow" onPress={() => void dispatch(askPermission()).then(finish)} />
-        <Button kind="quiet" label="Not now" onPress={finish} />
+        <Button
+          label="Allow"
+          onPress={() => void dispatch(finishOnboarding({ useLocation: true }))}
+        />
+        <Button
+          kind="quiet"
+          label="Not now"
+          onPress={() => void dispatch(finishOnboarding({ useLocation: false }))}
+        />
       </View>
     </ScrollView>
   );

@@ -1,7 +1,6 @@
 /** Place Detail. A favorite opens on what the phone stored, even with no copy of the place. */
 import { distanceMi } from '@nearlands/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { SavedDataBanner } from '../components/common/Banner';
 import { Card } from '../components/common/Card';
 import { ListRow } from '../components/common/ListRow';
@@ -38,14 +37,12 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactE
       landType={known?.landType}
       whereabouts={dotted(place && stateName(place.state), distance)}
       onBack={() => navigation.goBack()}
+      banner={
+        place && (status === 'unreachable' || !connected) && <SavedDataBanner onRetry={retry} />
+      }
       actions={<PlaceActions placeId={placeId} place={place} />}
     >
-      {known && (
-        <View>
-          {place && (status === 'unreachable' || !connected) && <SavedDataBanner onRetry={retry} />}
-          <QuickActions destination={known} phones={place?.phones} />
-        </View>
-      )}
+      {known && <QuickActions destination={known} phones={place?.phones} />}
       {favorite && favorite.note !== '' && (
         <Card>
           <ListRow

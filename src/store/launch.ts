@@ -1,4 +1,4 @@
-/** What the app does when it opens, and when it comes back to the foreground. */
+/** What the app does when it opens, the first time too, and when it comes back to the foreground. */
 import { ONLY_RECORD } from '../services/userRecords';
 import {
   connectionChanged,
@@ -8,7 +8,9 @@ import {
   selectConnected,
   userDataRead,
 } from './lifecycle';
-import { checkPermission } from './location';
+import { askPermission, checkPermission } from './location';
+import { refreshSearch } from './search/thunks';
+import { changeSettings } from './settings';
 import type { AppThunk } from './types';
 
 export const checkConnection =
@@ -47,6 +49,16 @@ export const launch =
     } catch {
       dispatch(launchFailed());
     }
+  };
+
+export const finishOnboarding =
+  ({ useLocation }: { useLocation: boolean }): AppThunk =>
+  async dispatch => {
+    if (useLocation) {
+      await dispatch(askPermission());
+      dispatch(refreshSearch());
+    }
+    await dispatch(changeSettings({ onboarded: true }));
   };
 
 export const resume = (): AppThunk => async dispatch => {

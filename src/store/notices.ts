@@ -8,6 +8,8 @@ const MAX_SHOWN = 3;
 export interface Notice {
   id: string;
   message: string;
+  /** A notice replaces an earlier one on its topic, which by default is its message. */
+  topic: string;
   isProblem?: boolean;
   /** What Undo puts back. */
   undo?: { favorite: Favorite } | { savedSearch: SavedSearch };
@@ -18,12 +20,13 @@ export const noticesSlice = createSlice({
   initialState: [] as Notice[],
   reducers: {
     noticeShown: {
-      prepare: (notice: Omit<Notice, 'id'>) => ({ payload: { ...notice, id: nanoid() } }),
+      prepare: (notice: Pick<Notice, 'message'> & Partial<Notice>) => ({
+        payload: { topic: notice.message, ...notice, id: nanoid() },
+      }),
       reducer: (notices, { payload }: PayloadAction<Notice>) =>
-        [
-          ...notices.filter(notice => notice.undo ?? notice.message !== payload.message),
-          payload,
-        ].slice(-MAX_SHOWN),
+        [...notices.filter(notice => notice.undo ?? notice.topic !== payload.topic), payload].slice(
+          -MAX_SHOWN,
+        ),
     },
     noticeDismissed: (notices, { payload }: PayloadAction<string>) =>
       notices.filter(notice => notice.id !== payload),

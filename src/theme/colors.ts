@@ -12,6 +12,7 @@ export const colors = {
   chosen: '#35573C',
   leaf: '#A3CF9A',
   waiting: '#F0B55A',
+  waitingGround: '#312F1E',
   failed: '#F59A86',
   veil: '#141A15E6',
   scrim: '#050805B8',

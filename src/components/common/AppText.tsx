@@ -14,16 +14,21 @@ const MAX_SCALE: Partial<Record<TextVariant, number>> = {
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: string;
+  /** Makes it a heading: 1 for a screen's, 2 for a part's. */
+  level?: 1 | 2;
 }
 
 export function AppText({
   variant = 'body',
   color = colors.ink,
+  level,
   style,
   ...rest
 }: Props): ReactElement {
   return (
     <Text
+      role={level && 'heading'}
+      aria-level={level}
       maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
       style={[styles[variant], { color }, style]}
       {...rest}

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { counted } from '../../rules/words';
-import { colors, radius, space, wash } from '../../theme';
+import { colors, radius, space } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
-    backgroundColor: wash(colors.waiting),
+    backgroundColor: colors.waitingGround,
   },
   message: { flex: 1, paddingVertical: space.sm },
   action: { maxWidth: '45%', alignItems: 'flex-end', justifyContent: 'center' },

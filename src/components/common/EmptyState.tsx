@@ -13,18 +13,29 @@ interface Props {
   iconColor?: string;
   title: string;
   body: string;
+  /** Under other content, a short screen has no room for the icon. */
+  isUnderContent?: boolean;
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, iconColor, title, body, children }: Props): ReactElement {
-  const size = useWindowDimensions().height < SHORT_SCREEN ? 52 : 88;
+export function EmptyState({
+  icon,
+  iconColor,
+  title,
+  body,
+  isUnderContent,
+  children,
+}: Props): ReactElement {
+  const isCramped = useWindowDimensions().height < SHORT_SCREEN && isUnderContent;
   return (
     <View style={styles.state}>
-      <View style={[styles.disc, { width: size, height: size }]}>
-        <Icon name={icon} size={size / 2} color={iconColor} />
-      </View>
-      <AppText role="heading" variant="heading" style={styles.text}>
+      {!isCramped && (
+        <View style={styles.disc}>
+          <Icon name={icon} size={44} color={iconColor} />
+        </View>
+      )}
+      <AppText level={2} variant="heading" style={styles.text}>
         {title}
       </AppText>
       <AppText color={colors.softInk} style={styles.text}>
@@ -41,15 +52,17 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    padding: space.lg,
+    paddingVertical: space.lg,
   },
   disc: {
+    width: 88,
+    height: 88,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: space.xs,
     borderRadius: radius.pill,
     backgroundColor: colors.card,
   },
-  text: { maxWidth: 320, textAlign: 'center' },
+  text: { maxWidth: 300, textAlign: 'center' },
   actions: { minWidth: 200, maxWidth: '100%', gap: space.sm, marginTop: space.sm },
 });

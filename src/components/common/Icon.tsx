@@ -1,4 +1,4 @@
-/** A Material Design icon. It is decoration: the control around it carries the label. */
+/** A Material Design icon. Without a label it is decoration, hidden from screen readers. */
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactElement } from 'react';
 import { colors } from '../../theme';
@@ -6,10 +6,12 @@ import type { IconName } from '../../types/icon';
 
 interface Props {
   name: IconName;
+  label?: string;
   size?: number;
   color?: string;
 }
 
-export function Icon({ name, size = 22, color = colors.leaf }: Props): ReactElement {
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />;
+export function Icon({ name, label, size = 22, color = colors.leaf }: Props): ReactElement {
+  const access = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
+  return <MaterialDesignIcons {...access} name={name} size={size} color={color} />;
 }

@@ -1,6 +1,7 @@
 /** Takes the app's place after a crash in a screen, or when stored data cannot be opened. */
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { APP_NAME } from '../../config';
 import { colors, surfaces } from '../../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -16,7 +17,7 @@ export function Recovery({
   onRetry: () => void;
 }): ReactElement {
   return (
-    <Screen>
+    <Screen title={APP_NAME}>
       <ScrollView contentContainerStyle={surfaces.list}>
         <EmptyState
           icon="sign-direction-remove"
@@ -31,11 +32,20 @@ export function Recovery({
   );
 }
 
-export class CrashGuard extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
+interface GuardProps {
+  onCrash: () => void;
+  children: ReactNode;
+}
+
+export class CrashGuard extends Component<GuardProps, { hasCrashed: boolean }> {
   state = { hasCrashed: false };
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
     return { hasCrashed: true };
+  }
+
+  componentDidCatch(): void {
+    this.props.onCrash();
   }
 
   render(): ReactNode {

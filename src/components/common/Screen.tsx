@@ -21,7 +21,7 @@ export function Screen({ title, onBack, trailing, children }: Props): ReactEleme
       {title !== undefined && (
         <View style={[styles.header, onBack && styles.headerWithBack]}>
           {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
-          <AppText role="heading" variant={onBack ? 'heading' : 'title'} style={styles.title}>
+          <AppText level={1} variant={onBack ? 'heading' : 'title'} style={styles.title}>
             {title}
           </AppText>
           {trailing}

@@ -12,7 +12,7 @@ interface Props extends Pick<ViewProps, 'onLayout'> {
 export function Section({ title, children, onLayout }: Props): ReactElement {
   return (
     <View style={styles.section} onLayout={onLayout}>
-      <AppText role="heading" variant="eyebrow" color={colors.softInk}>
+      <AppText level={2} variant="eyebrow" color={colors.softInk}>
         {title}
       </AppText>
       {children}

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   target: { paddingVertical: space.xs },
-  wide: { flexGrow: 1, minWidth: '35%' },
+  wide: { flex: 1 },
   slim: { marginVertical: 3 },
   segment: {
     flexGrow: 1,

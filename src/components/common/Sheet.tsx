@@ -70,7 +70,7 @@ export function Sheet({ title, onClose, onShown, buttons, children }: Props): Re
             <GestureDetector gesture={pull}>
               <View style={styles.header}>
                 <View style={styles.handle} />
-                <AppText role="heading" variant="heading" numberOfLines={2}>
+                <AppText level={2} variant="heading" numberOfLines={2}>
                   {title}
                 </AppText>
               </View>

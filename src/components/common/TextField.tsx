@@ -19,6 +19,7 @@ interface Props extends Pick<TextInputProps, 'onChangeText' | 'onSubmitEditing' 
   wasSubmitted: boolean;
   /** Shown beside the counter while there is no problem. */
   hint?: string;
+  onFocus?: () => void;
 }
 
 export function TextField({
@@ -29,6 +30,7 @@ export function TextField({
   problem,
   wasSubmitted,
   hint,
+  onFocus,
   ...rest
 }: Props): ReactElement {
   const [isFocused, setFocused] = useState(false);
@@ -41,7 +43,10 @@ export function TextField({
         aria-label={label}
         value={value}
         multiline={height !== undefined}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setFocused(false)}
         style={[
           styles.input,

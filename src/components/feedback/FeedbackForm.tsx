@@ -64,15 +64,21 @@ export function FeedbackForm({ onQueued }: { onQueued: () => void }): ReactEleme
     void dispatch(keepDraft(draft));
   }
 
-  function keepMessageInView(): void {
-    if (messageInput.current?.isFocused()) scroller.current?.scrollTo({ y: messageTop.current });
+  /** Brings the field into view with its counter and its error. */
+  function showMessage(): void {
+    scroller.current?.scrollTo({ y: messageTop.current - space.sm });
+  }
+
+  function send(): void {
+    showMessage();
+    void form.submitForm();
   }
 
   return (
     <>
       <ScrollView
         ref={scroller}
-        onLayout={keepMessageInView}
+        onLayout={() => messageInput.current?.isFocused() && showMessage()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={surfaces.page}
       >
@@ -99,6 +105,7 @@ export function FeedbackForm({ onQueued }: { onQueued: () => void }): ReactEleme
             label="Message"
             placeholder={CATEGORY_INFO[category].prompt}
             value={message}
+            onFocus={showMessage}
             onChangeText={text => edit({ message: text })}
             limit={MAX_MESSAGE_LENGTH}
             height={Math.round(height * MESSAGE_SHARE_OF_SCREEN)}
@@ -113,7 +120,7 @@ export function FeedbackForm({ onQueued }: { onQueued: () => void }): ReactEleme
       </ScrollView>
       <View style={styles.footer}>
         {sendProblem && <ProblemText message={sendProblem} />}
-        <Button label="Send" icon="send" onPress={() => void form.submitForm()} />
+        <Button label="Send" icon="send" onPress={send} />
         <AppText
           variant="small"
           color={colors.softInk}

@@ -30,6 +30,7 @@ export function NoMatches({ search }: { search: Search }): ReactElement {
 
   return (
     <EmptyState
+      isUnderContent
       icon="binoculars"
       title={`No places within ${formatDistance(search.radiusMi, unit)}`}
       body={advice()}

@@ -26,6 +26,7 @@ export function NoRows({ onEnterLocation }: { onEnterLocation: () => void }): Re
       : "This search isn't saved on your phone. It runs as soon as you reconnect.";
     return (
       <EmptyState
+        isUnderContent
         icon="cloud-off-outline"
         iconColor={colors.waiting}
         title="You're offline"
@@ -46,6 +47,7 @@ export function NoRows({ onEnterLocation }: { onEnterLocation: () => void }): Re
   if (fix === 'failed') {
     return (
       <EmptyState
+        isUnderContent
         icon="crosshairs-question"
         iconColor={colors.waiting}
         title="Couldn't find your position"
@@ -59,6 +61,7 @@ export function NoRows({ onEnterLocation }: { onEnterLocation: () => void }): Re
 
   return (
     <EmptyState
+      isUnderContent
       icon="map-search-outline"
       title="Choose where to look"
       body="Enter a town, ZIP code or park to see the public lands around it."

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { NEAR_ME } from '../../rules/search';
-import { selectFix, selectMayLocate } from '../../store/location';
+import { selectFix } from '../../store/location';
 import { storeFilters } from '../../store/search/filters';
 import type { RootState } from '../../store/types';
 import { colors, space, surfaces } from '../../theme';
@@ -23,8 +23,10 @@ function selectHeading(state: RootState): { lead: string; label: string } {
   const { origin } = state.filters;
   if (selectFix(state) === 'wanted') return { lead: 'Finding your position…', label: NEAR_ME };
   if (origin?.kind === 'entered') return { lead: 'Searching near', label: origin.label };
-  if (origin && selectMayLocate(state)) return { lead: 'Searching', label: origin.label };
-  return { lead: 'Parks and public lands', label: 'Where to?' };
+  return {
+    lead: 'Parks and public lands',
+    label: selectFix(state) === 'none' ? 'Where to?' : NEAR_ME,
+  };
 }
 
 export function OriginHeading(): ReactElement {
@@ -43,7 +45,7 @@ export function OriginHeading(): ReactElement {
           {lead}
         </AppText>
         <AppText
-          role="heading"
+          level={1}
           variant={label.length > LONGEST_FULL_SIZE_LABEL ? 'heading' : 'title'}
           numberOfLines={2}
         >

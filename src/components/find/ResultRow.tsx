@@ -31,12 +31,7 @@ export const ResultRow = memo(function ResultRow({
   const figure = distanceFigure(distanceMi(search.origin, place), unit);
   const offered = activitiesChosenFirst(place, search.activities);
   const shown = offered.slice(0, MAX_ICONS);
-  const spoken = [
-    place.name,
-    land.label,
-    `${figure} ${unit}`,
-    ...shown.map(code => ACTIVITY_INFO[code].label),
-  ];
+  const others = offered.length > MAX_ICONS && `+${offered.length - MAX_ICONS}`;
 
   const distance = (
     <View style={styles.distance}>
@@ -50,7 +45,7 @@ export const ResultRow = memo(function ResultRow({
   return (
     <EmblemRow
       testID="result"
-      aria-label={spoken.join(', ')}
+
       emblem={land}
       name={place.name}
       trailing={distance}
@@ -65,16 +60,16 @@ export const ResultRow = memo(function ResultRow({
               <Icon
                 key={code}
                 name={ACTIVITY_INFO[code].icon}
+                label={ACTIVITY_INFO[code].label}
                 size={18}
                 color={isWanted ? colors.leaf : colors.softInk}
               />
             );
           })}
-          {offered.length > MAX_ICONS && (
-            <AppText
-              variant="small"
-              color={colors.softInk}
-            >{`+${offered.length - MAX_ICONS}`}</AppText>
+          {others && (
+            <AppText variant="small" color={colors.softInk}>
+              {others}
+            </AppText>
           )}
         </View>
       </View>

@@ -40,6 +40,7 @@ export const Results = memo(function Results({
       <ScrollView contentContainerStyle={surfaces.list}>
         {header}
         <EmptyState
+          isUnderContent
           icon="map-outline"
           title="The map isn't available"
           body="The list has the same places, each with directions."

@@ -55,7 +55,7 @@ export function ResultsList({ header, whenEmpty }: Props): ReactElement {
       ListHeaderComponent={
         <>
           {header}
-          {results && <ResultsHeading total={results.total} />}
+          {results && results.total > 0 && <ResultsHeading total={results.total} />}
         </>
       }
       ListEmptyComponent={whenEmpty}

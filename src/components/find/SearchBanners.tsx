@@ -9,6 +9,8 @@ import { askPermission, selectFix, selectPermission } from '../../store/location
 import { selectShowsSavedResults } from '../../store/search/selectors';
 import { selectResults, selectSearchStatus } from '../../store/search/slice';
 import { refreshSearch } from '../../store/search/thunks';
+import { colors } from '../../theme';
+import { AppText } from '../common/AppText';
 import { Banner, SavedDataBanner } from '../common/Banner';
 
 export const SearchBanners = memo(function SearchBanners({
@@ -49,10 +51,10 @@ export const SearchBanners = memo(function SearchBanners({
       )}
       {showsSaved && <SavedDataBanner onRetry={() => dispatch(refreshSearch())} />}
       {earlierPositionAt !== undefined && (
-        <Banner
-          icon="history"
-          message={`From an earlier position, ${formatAge(earlierPositionAt, now)}`}
-        />
+        <AppText
+          variant="smallStrong"
+          color={colors.waiting}
+        >{`From an earlier position, ${formatAge(earlierPositionAt, now)}`}</AppText>
       )}
     </>
   );

@@ -9,6 +9,7 @@ import { space } from '../../theme';
 import type { MapViewProps } from '../../types/map';
 import type { ShownResults } from '../../types/search';
 import { IconButton } from '../common/IconButton';
+import { SaveSearchButton } from '../saved/SaveSearchButton';
 import { MapLabel } from './MapLabel';
 import { PreviewCard } from './PreviewCard';
 
@@ -26,8 +27,9 @@ export function ResultsMap({ MapView, results }: Props): ReactElement {
 
   const pins = useMemo(
     () =>
-      places.map(({ id, lat, lng, landType }) => ({
+      places.map(({ id, name, lat, lng, landType }) => ({
         id,
+        name,
         lat,
         lng,
         color: LAND_TYPE_INFO[landType].color,
@@ -54,6 +56,7 @@ export function ResultsMap({ MapView, results }: Props): ReactElement {
           <PinCount results={results} />
           {tilesFailed && <MapLabel text="Some of the map didn't load. The list still works." />}
         </View>
+        <SaveSearchButton floating />
         <IconButton
           floating
           icon="fit-to-screen-outline"

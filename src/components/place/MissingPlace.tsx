@@ -10,6 +10,7 @@ export function MissingPlace({ status, retry }: Omit<PlaceLookup, 'place'>): Rea
   if (status === 'unlisted') {
     return (
       <EmptyState
+        isUnderContent
         icon="map-marker-off-outline"
         iconColor={colors.failed}
         title="No longer listed"
@@ -20,6 +21,7 @@ export function MissingPlace({ status, retry }: Omit<PlaceLookup, 'place'>): Rea
   if (status === 'unreachable') {
     return (
       <EmptyState
+        isUnderContent
         icon="cloud-off-outline"
         iconColor={colors.waiting}
         title="You're offline"

@@ -5,7 +5,7 @@ import { LAND_TYPE_INFO } from '../../data/landTypes';
 import { useDestinations } from '../../hooks/useDestinations';
 import { useListedPlace } from '../../hooks/usePlace';
 import { useAppSelector } from '../../hooks/useStore';
-import { formatDistance } from '../../rules/distance';
+import { byDistanceFrom, formatDistance } from '../../rules/distance';
 import { selectUnit } from '../../store/settings';
 import { colors } from '../../theme';
 import { Button } from '../common/Button';
@@ -19,9 +19,10 @@ interface Props {
 }
 
 export function NearbySection({ place }: Props): ReactElement {
+  const nearestFirst = byDistanceFrom(place, place.nearby);
   return (
     <RowsSection title="Nearby attractions">
-      {place.nearby.map((attraction, index) => (
+      {nearestFirst.map((attraction, index) => (
         <AttractionRow key={index} attraction={attraction} place={place} />
       ))}
     </RowsSection>

@@ -10,6 +10,7 @@ import { IconButton } from '../common/IconButton';
 import { LandTypeBadge } from './LandTypeBadge';
 
 const SCENE_HEIGHT = 168;
+const LONGEST_FULL_SIZE_NAME = 50;
 const SOLID_AFTER_SCROLL = 116;
 
 interface Props {
@@ -20,6 +21,8 @@ interface Props {
   onBack: () => void;
   /** Buttons at the end of the bar. */
   actions: ReactNode;
+  /** Stays in view under the bar. */
+  banner: ReactNode;
   children: ReactNode;
 }
 
@@ -29,6 +32,7 @@ export function PlaceFrame({
   whereabouts,
   onBack,
   actions,
+  banner,
   children,
 }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
@@ -36,11 +40,14 @@ export function PlaceFrame({
   return (
     <View style={styles.screen}>
       <View style={[styles.bar, isScrolled && styles.solid, { paddingTop: top + space.sm }]}>
-        <IconButton floating icon="arrow-left" label="Back" onPress={onBack} />
-        <AppText aria-hidden variant="heading" numberOfLines={1} style={surfaces.fill}>
-          {isScrolled ? name : ''}
-        </AppText>
-        {actions}
+        <View style={styles.buttons}>
+          <IconButton floating icon="arrow-left" label="Back" onPress={onBack} />
+          <AppText aria-hidden variant="heading" numberOfLines={1} style={surfaces.fill}>
+            {isScrolled ? name : ''}
+          </AppText>
+          {actions}
+        </View>
+        {banner && <View style={styles.banner}>{banner}</View>}
       </View>
       <ScrollView
         testID="place-page"
@@ -49,7 +56,7 @@ export function PlaceFrame({
       >
         <Landscape landType={landType ?? 'other_federal'} height={top + SCENE_HEIGHT} />
         <View style={styles.heading}>
-          <AppText role="heading" variant="title">
+          <AppText level={1} variant={name.length > LONGEST_FULL_SIZE_NAME ? 'heading' : 'title'}>
             {name}
           </AppText>
           <View style={surfaces.facts}>
@@ -73,12 +80,12 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     zIndex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingBottom: space.xs,
   },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  banner: { paddingHorizontal: space.xs },
   solid: { backgroundColor: colors.canvas, borderBottomWidth: 1, borderBottomColor: colors.line },
   heading: {
     gap: space.sm,

@@ -32,6 +32,7 @@ export function HttpsWebView(props: WebViewProps): ReactElement | null {
       source={{ uri: url.trim() }}
       originWhitelist={EVERY_ORIGIN}
       mixedContentMode="never"
+      mediaCapturePermissionGrantType="deny"
       allowsBackForwardNavigationGestures
       onShouldStartLoadWithRequest={request => {
         if (isAllowed(request.url)) return true;

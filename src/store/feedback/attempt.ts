@@ -55,7 +55,7 @@ async function post(api: ListenerApi, item: FeedbackItem): Promise<Outcome> {
 async function recordDelivery({ dispatch }: ListenerApi, { id }: FeedbackItem): Promise<void> {
   dispatch(connectionChanged(true));
   await dispatch(updateItem(id, afterDelivery));
-  dispatch(noticeShown({ message: 'Feedback sent. Thank you!' }));
+  dispatch(noticeShown({ message: 'Feedback sent. Thank you!', topic: 'feedback' }));
   await dispatch(storedChange(dropOldSent()));
 }
 
@@ -79,6 +79,7 @@ async function recordFailure(
     dispatch(
       noticeShown({
         message: "Feedback wasn't sent. Retry it from your feedback history.",
+        topic: 'feedback',
         isProblem: true,
       }),
     );

@@ -6,6 +6,8 @@ import { mentionOf } from '../../rules/place';
 import type { FeedbackDraft } from '../../types/feedback';
 import type { PlaceMention } from '../../types/place';
 import { storedChange } from '../changes';
+import { selectConnected } from '../lifecycle';
+import { noticeShown } from '../notices';
 import type { AppThunk, Change, Problem } from '../types';
 import { draftChanged, draftQueued, selectFeedback, selectUnsentCount } from './slice';
 
@@ -59,4 +61,12 @@ export const queueDraft = (draft: FeedbackDraft): Change =>
     const item = queuedFrom(draft, (selectFeedback(state).at(-1)?.sequence ?? 0) + 1);
     await records.feedback.write(item.id, item);
     dispatch(draftQueued(item));
+    if (!selectConnected(getState())) {
+      dispatch(
+        noticeShown({
+          message: 'Feedback queued. It sends when you reconnect.',
+          topic: 'feedback',
+        }),
+      );
+    }
   });

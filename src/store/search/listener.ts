@@ -5,6 +5,7 @@ import { deviceOrigin, viewCached } from '../../rules/search';
 import type { Search, ShownResults } from '../../types/search';
 import { connectionChanged, foregrounded, reconnected, userDataRead } from '../lifecycle';
 import { fixChanged, selectFix, selectMayLocate, takeFix } from '../location';
+import { selectOnboarded } from '../settings';
 import type { ListenerApi, StartListening } from '../types';
 import { selectSearch, storeFilters } from './filters';
 import {
@@ -29,12 +30,14 @@ export function listenForSearches(startListening: StartListening): void {
 
   startListening({
     actionCreator: userDataRead,
-    effect: (_action, { dispatch }) => dispatch(refreshSearch()),
+    effect: (_action, { dispatch, getState }) => {
+      if (selectOnboarded(getState())) dispatch(refreshSearch());
+    },
   });
 
   startListening({
     predicate: (_action, state, before) =>
-      state.lifecycle.launch === 'ready' && selectMayLocate(state) !== selectMayLocate(before),
+      selectOnboarded(state) && selectMayLocate(state) !== selectMayLocate(before),
     effect: async (_action, { dispatch, getState }) => {
       if (selectMayLocate(getState())) await dispatch(searchNearMe());
       else if (getState().filters.origin?.kind !== 'entered') dispatch(refreshSearch());
