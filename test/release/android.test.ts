@@ -50,3 +50,7 @@ test('a release has no cleartext traffic, and no key from the repository', () =>
   expect(application.networkSecurityConfig).toBeUndefined();
   expect(gradle).not.toMatch(/signingConfigs\.debug|Password ["']|storeFile file\(["']/);
 });
+
+test('predictive back is disabled, as React Navigation requires', () => {
+  expect(application.enableOnBackInvokedCallback).toBe('false');
+});

@@ -13,9 +13,11 @@
     <uses-feature android:name="android.hardware.location" android:required="false" />
 
     <!-- React Native's Gradle plugin allows cleartext in debug builds only. -->
+    <!-- React Navigation does not support predictive back, so OnBackInvokedCallback is disabled. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
+        android:enableOnBackInvokedCallback="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:theme="@style/AppTheme"
