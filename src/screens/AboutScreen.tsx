@@ -17,7 +17,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
           <ListRow
             icon="account-off-outline"
             title="No account, ads or tracking"
-            detail="Favorites, notes and saved searches are never sent to us."
+            detail="Favorites, notes and saved searches are kept only on this phone."
           />
           <ListRow
             icon="crosshairs-gps"
