@@ -60,20 +60,11 @@ test('a long list pages to its 1000th row, past a failed page, with under 100 ro
   const { page } = await newPhone({ position: moab, expectsHttpErrors: true });
   await page.route(/offset=60/, route => route.fulfill({ status: 500, json: {} }), { times: 1 });
   await app.allowLocation(page);
-  const list = page.getByTestId('results');
-  let mostMounted = 0;
-  async function scrollUntil(words: string | RegExp) {
-    while (!(await list.getByText(words).count())) {
-      await list.evaluate(element => (element.scrollTop += 1500));
-      mostMounted = Math.max(mostMounted, await list.getByTestId('result').count());
-    }
-  }
-
-  await scrollUntil("Couldn't load more places.");
+  await app.scrollResultsUntil(page, "Couldn't load more places.");
   await app.tap(page, 'Retry');
-  await scrollUntil('Park 999');
+  const maxRowCount = await app.scrollResultsUntil(page, 'Park 999');
   await expectShown(app.text(page, /^These are the nearest 1000/));
-  expect(mostMounted).toBeLessThan(100);
+  expect(maxRowCount).toBeLessThan(100);
 });
 
 test('the map pins every loaded result, shows more, and previews a tapped pin', async () => {

@@ -127,3 +127,14 @@ export async function searching(page: Page, urlPart: string, act: () => Promise<
   await Promise.all([page.waitForResponse(response => response.url().includes(urlPart)), act()]);
   await searchDone(page);
 }
+
+/** Scrolls the results until `expectedText` is mounted. Returns the maximum mounted row count. */
+export async function scrollResultsUntil(page: Page, expectedText: string) {
+  const list = page.getByTestId('results');
+  let maxRowCount = 0;
+  while (!(await list.getByText(expectedText).count())) {
+    await list.evaluate(element => (element.scrollTop += 1500));
+    maxRowCount = Math.max(maxRowCount, await list.getByTestId('result').count());
+  }
+  return maxRowCount;
+}

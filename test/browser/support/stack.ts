@@ -13,6 +13,8 @@ interface StackOptions {
   appDir: string;
   /** Published instead of the starter places. */
   places?: Place[];
+  /** Environment variables for the server. */
+  serverSettings?: Record<string, string>;
 }
 
 export interface Stack {
@@ -23,12 +25,12 @@ export interface Stack {
   close: () => Promise<void>;
 }
 
-export async function startStack({ appDir, places }: StackOptions): Promise<Stack> {
+export async function startStack({ appDir, places, serverSettings }: StackOptions): Promise<Stack> {
   const { url, db, drop } = await createTestDatabase();
   try {
     await (places ? writePlaces(db, places) : fillWithStarterPlaces(db));
     const api = await startServer(
-      readSettings({ DATABASE_URL: url, PORT: '0', LOG_LEVEL: 'silent' }),
+      readSettings({ DATABASE_URL: url, PORT: '0', LOG_LEVEL: 'silent', ...serverSettings }),
     );
     const app = await preview({
       configFile: false,
