@@ -192,6 +192,17 @@ test('a 429 pauses the whole queue, across a relaunch too', async () => {
   expectDeliveredOnce(phone, FIRST, SECOND_MESSAGE);
 });
 
+test('a pause that "Send now" ended is not restored by a relaunch', async () => {
+  const phone = await createPhone().launch();
+  phone.network.behave = NETWORKS.rateLimited;
+  await phone.send(FIRST);
+  phone.network.behave = NETWORKS.healthy;
+  await phone.run(sendNow([phone.feedback()[0].id]));
+  await phone.launch();
+  await phone.send(SECOND_MESSAGE);
+  expectDeliveredOnce(phone, FIRST, SECOND_MESSAGE);
+});
+
 test.each([
   [{ 'retry-after': '86400' }, 10 * MINUTE],
   [

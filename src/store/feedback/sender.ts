@@ -1,6 +1,8 @@
 /** The one sender: a single loop that sends whatever is due, oldest first, and otherwise sleeps. */
 import { remainingMs } from '../../rules/feedbackQueue';
+import { ONLY_RECORD } from '../../services/userRecords';
 import type { FeedbackItem } from '../../types/feedback';
+import { writeOrWarn } from '../changes';
 import { foregrounded, selectConnected, userDataRead } from '../lifecycle';
 import type { RootState, StartListening } from '../types';
 import { attemptDelivery } from './attempt';
@@ -26,6 +28,14 @@ export function listenForFeedback(startListening: StartListening): void {
         if (next && !wasWoken) api.dispatch(waitRanOut(next.item.id));
       }
     },
+  });
+
+  // Otherwise the next launch would restore a Retry-After pause that has already ended.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.feedback.pause === null && previousState.feedback.pause !== null,
+    effect: (_action, { dispatch, extra: { records, inTurn } }) =>
+      inTurn(() => dispatch(writeOrWarn(records.feedbackPause.remove([ONLY_RECORD])))),
   });
 }
 
