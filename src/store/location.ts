@@ -1,17 +1,20 @@
 /** The location permission, and taking a position fix. */
 import type { Point } from '@nearlands/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { POSITION_TIMEOUT_MS } from '../config';
+import { MINUTE_MS, POSITION_TIMEOUT_MS } from '../config';
 import type { LocationPermission } from '../types/services';
 import type { AppThunk, ListenerApi } from './types';
+
+const FIX_EXPIRY_MS = 15 * MINUTE_MS;
 
 interface LocationState {
   permission: LocationPermission;
   /** The latest fix since launch. A stored "Near me" origin is stale until one is found. */
   fix: 'none' | 'wanted' | 'found' | 'failed';
+  fixTimestamp: number;
 }
 
-const initialState: LocationState = { permission: 'askable', fix: 'none' };
+const initialState: LocationState = { permission: 'askable', fix: 'none', fixTimestamp: 0 };
 
 export const locationSlice = createSlice({
   name: 'location',
@@ -21,19 +24,26 @@ export const locationSlice = createSlice({
       state.permission = payload;
       if (payload !== 'granted') state.fix = 'none';
     },
-    fixChanged(state, { payload }: PayloadAction<LocationState['fix']>) {
+    fixChanged(state, { payload }: PayloadAction<Exclude<LocationState['fix'], 'found'>>) {
       state.fix = payload;
+    },
+    fixFound(state, { payload: timestamp }: PayloadAction<number>) {
+      state.fix = 'found';
+      state.fixTimestamp = timestamp;
     },
   },
   selectors: {
     selectPermission: state => state.permission,
     selectMayLocate: state => state.permission === 'granted',
     selectFix: state => state.fix,
+    selectIsFixExpired: (state, now: number) =>
+      state.fix === 'found' && Math.abs(now - state.fixTimestamp) > FIX_EXPIRY_MS,
   },
 });
 
-export const { permissionRead, fixChanged } = locationSlice.actions;
-export const { selectPermission, selectMayLocate, selectFix } = locationSlice.selectors;
+export const { permissionRead, fixChanged, fixFound } = locationSlice.actions;
+export const { selectPermission, selectMayLocate, selectFix, selectIsFixExpired } =
+  locationSlice.selectors;
 
 const readPermission =
   (answer: Promise<LocationPermission>): AppThunk =>

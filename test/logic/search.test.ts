@@ -13,7 +13,7 @@ import {
 } from '../../src/store/search/thunks';
 import { makePlace } from '../support/places';
 import { NETWORKS } from './support/network';
-import { createPhone, pass, SECOND } from './support/phone';
+import { createPhone, MINUTE, pass, SECOND } from './support/phone';
 import { DENVER, milesNorth, PLACES, placesInALine } from './support/places';
 
 describe('the origin', () => {
@@ -46,6 +46,27 @@ describe('the origin', () => {
     phone.device.position = DENVER;
     await phone.run(applySearch(saved));
     expect(phone.resultIds()).toEqual(['denver']);
+  });
+
+  test.each([
+    { elapsedMinutes: 14, expectedIds: ['south', 'north', 'far'] },
+    { elapsedMinutes: 16, expectedIds: ['denver'] },
+  ])(
+    'a fix expires after 15 minutes: resuming after $elapsedMinutes lists $expectedIds',
+    async ({ elapsedMinutes, expectedIds }) => {
+      const phone = await createPhone(PLACES).launch();
+      phone.device.position = DENVER;
+      await pass(elapsedMinutes * MINUTE);
+      await phone.run(resume());
+      expect(phone.resultIds()).toEqual(expectedIds);
+    },
+  );
+
+  test('an expired fix does not replace an entered origin', async () => {
+    const phone = await createPhone(PLACES).launch();
+    await phone.run(searchFrom(DENVER), 16 * MINUTE);
+    await phone.run(resume());
+    expect(phone.state().filters.origin).toEqual(DENVER);
   });
 
   test('gives up on a fix after 10 s', async () => {

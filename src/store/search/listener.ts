@@ -4,7 +4,14 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { deviceOrigin, viewCached } from '../../rules/search';
 import type { Search, ShownResults } from '../../types/search';
 import { connectionChanged, foregrounded, reconnected, userDataRead } from '../lifecycle';
-import { fixChanged, selectFix, selectMayLocate, takeFix } from '../location';
+import {
+  fixChanged,
+  fixFound,
+  selectFix,
+  selectIsFixExpired,
+  selectMayLocate,
+  takeFix,
+} from '../location';
 import { selectOnboarded } from '../settings';
 import type { ListenerApi, StartListening } from '../types';
 import { selectSearch, storeFilters } from './filters';
@@ -48,7 +55,9 @@ export function listenForSearches(startListening: StartListening): void {
     matcher: isAnyOf(reconnected, foregrounded),
     effect: (_action, { dispatch, getState }) => {
       const { status, nextPage } = getState().search;
-      if (status === 'failed') dispatch(searchRequested());
+      // A phone can resume the app days later and far from the last fix.
+      if (selectIsFixExpired(getState(), Date.now())) dispatch(refreshSearch());
+      else if (status === 'failed') dispatch(searchRequested());
       else if (nextPage === 'failed') dispatch(loadNextPage());
     },
   });
@@ -86,7 +95,7 @@ async function moveOriginToDevice(api: ListenerApi): Promise<void> {
   const position = await takeFix(api);
   if (selectFix(api.getState()) !== 'wanted') return;
   if (position) await api.pause(api.dispatch(storeFilters({ origin: deviceOrigin(position) })));
-  api.dispatch(fixChanged(position ? 'found' : 'failed'));
+  api.dispatch(position ? fixFound(Date.now()) : fixChanged('failed'));
 }
 
 /** Puts the cached copy up while the search loads, unless there are better rows to keep. */
