@@ -49,6 +49,14 @@ describe('favorites', () => {
     expect(before[1].note).toBe('🌲'.repeat(500));
   });
 
+  test('get their note back when starred again while Undo is offered', async () => {
+    const { phone, places, favorites } = await phoneWithFavorites(1);
+    await phone.run(saveNote('p0', 'Go in May'));
+    await phone.run(removeFavorite('p0'));
+    await phone.run(starPlace(places[0]));
+    expect(favorites()).toMatchObject([{ placeId: 'p0', note: 'Go in May' }]);
+  });
+
   test('do not change on screen when the write fails', async () => {
     const { phone, places, favorites } = await phoneWithFavorites(1);
     phone.device.capacityBytes = 0;

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { MAX_FAVORITES, noteProblem } from '../../rules/savedItems';
 import type { Favorite } from '../../types/place';
 import { storedChange, withProblemShown } from '../changes';
-import { noticeShown } from '../notices';
+import { noticeDismissed, noticeShown } from '../notices';
 import type { AppThunk, Change } from '../types';
 import { favoriteRemoved, favoriteStored, selectFavoriteIds } from './slice';
 
@@ -40,16 +40,27 @@ export const addFavorite = (favorite: Favorite): AppThunk =>
     }),
   );
 
-export function starPlace(place: Place): AppThunk {
-  const now = new Date().toISOString();
-  return addFavorite({
-    placeId: place.id,
-    ...listingOf(place),
-    note: '',
-    createdAt: now,
-    updatedAt: now,
-  });
-}
+/** While Undo is offered for `place`, this acts as Undo, so the removed note is restored. */
+export const starPlace =
+  (place: Place): AppThunk =>
+  (dispatch, getState) => {
+    for (const { id: noticeId, undo } of getState().notices) {
+      if (undo && 'favorite' in undo && undo.favorite.placeId === place.id) {
+        dispatch(noticeDismissed(noticeId));
+        return dispatch(addFavorite(undo.favorite));
+      }
+    }
+    const now = new Date().toISOString();
+    return dispatch(
+      addFavorite({
+        placeId: place.id,
+        ...listingOf(place),
+        note: '',
+        createdAt: now,
+        updatedAt: now,
+      }),
+    );
+  };
 
 export const removeFavorite = (placeId: string): AppThunk =>
   withProblemShown(
