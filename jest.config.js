@@ -10,12 +10,12 @@ const ES_MODULE_PACKAGES = [
   'yocto-queue',
 ];
 
-const project = (platform, folders) => ({
+const createProject = (platform, testDirectories) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  testMatch: folders.map(folder => `<rootDir>/test/${folder}/**/*.test.{ts,tsx}`),
+  testMatch: testDirectories.map(directory => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`),
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jest-setup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.js'],
@@ -23,7 +23,10 @@ const project = (platform, folders) => ({
 });
 
 module.exports = {
-  projects: [project('ios', ['app', 'native']), project('android', ['native'])],
+  projects: [
+    createProject('ios', ['app', 'native']),
+    createProject('android', ['android', 'native']),
+  ],
   // A file's first render also compiles the libraries that React Native loads lazily.
   testTimeout: 300_000,
 };

@@ -8,7 +8,9 @@ import { EmptyState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { useServices } from '../hooks/useServices';
+import { useAppDispatch } from '../hooks/useStore';
 import { hostOf } from '../rules/links';
+import { noticeShown } from '../store/notices';
 import { colors, space, surfaces } from '../theme';
 import type { RootScreenProps } from '../types/navigation';
 
@@ -28,6 +30,7 @@ const FAILURES = {
 } as const;
 
 export function BrowserScreen({ route, navigation }: RootScreenProps<'Browser'>): ReactElement {
+  const dispatch = useAppDispatch();
   const { WebView } = useServices();
   const { bottom } = useSafeAreaInsets();
   const [page, setPage] = useState(route.params);
@@ -75,6 +78,9 @@ export function BrowserScreen({ route, navigation }: RootScreenProps<'Browser'>)
             url={route.params.url}
             onProgress={setProgress}
             onPage={setPage}
+            onNavigationBlocked={() =>
+              dispatch(noticeShown({ message: FAILURES.insecure.body, isProblem: true }))
+            }
             onFailure={setFailure}
           />
         )}

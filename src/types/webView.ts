@@ -6,6 +6,8 @@ export interface WebViewProps {
   /** From 0 to 1. */
   onProgress: (progress: number) => void;
   onPage: (page: { url: string; title: string }) => void;
-  /** `insecure`: the page led to an address that is not https, and that was not loaded. */
+  /** A loaded page tried to navigate to a URL that is not https. The page stays open. */
+  onNavigationBlocked: () => void;
+  /** `insecure`: loading led to a URL that is not https, so there is no page to show. */
   onFailure: (reason: 'insecure' | 'unreachable') => void;
 }

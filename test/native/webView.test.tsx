@@ -1,6 +1,6 @@
 /** The web view adapter, on the library's real component. Events come in as its native view sends them. */
 import { act, render, screen } from '@testing-library/react-native';
-import { Linking, Platform, TurboModuleRegistry } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform, TurboModuleRegistry } from 'react-native';
 
 const nativeModule = { shouldStartLoadWithLockIdentifier: jest.fn() };
 const { getEnforcing } = TurboModuleRegistry;
@@ -21,7 +21,13 @@ const send = (handler, nativeEvent) =>
   );
 
 function open(url = PAGE) {
-  const props = { url, onProgress: jest.fn(), onPage: jest.fn(), onFailure: jest.fn() };
+  const props = {
+    url,
+    onProgress: jest.fn(),
+    onPage: jest.fn(),
+    onNavigationBlocked: jest.fn(),
+    onFailure: jest.fn(),
+  };
   render(<HttpsWebView {...props} />);
   return props;
 }
@@ -58,6 +64,31 @@ test.each(['http://parks.example', 'tel:+14357192299', 'intent://open', 'data:te
     expect(Linking.canOpenURL).not.toHaveBeenCalled();
   },
 );
+
+test('after a page has loaded, an http link is reported as blocked and not as a failure', () => {
+  const { onNavigationBlocked, onFailure } = open();
+  send('onLoadingFinish', { url: PAGE, title: 'Arches' });
+  expect(isLoaded('http://parks.example')).toBe(false);
+  expect(onNavigationBlocked).toHaveBeenCalledTimes(1);
+  expect(onFailure).not.toHaveBeenCalled();
+});
+
+if (Platform.OS === 'android') {
+  test.each([
+    { canGoBack: true, expectedCallCount: 1 },
+    { canGoBack: false, expectedCallCount: 0 },
+  ])(
+    'with canGoBack $canGoBack, the back button calls goBack $expectedCallCount times',
+    ({ canGoBack, expectedCallCount }) => {
+      open();
+      send('onLoadingFinish', { url: PAGE, title: 'Arches', canGoBack });
+      const { ref } = screen.UNSAFE_getByType(HttpsWebView).children[0].props;
+      const goBack = jest.spyOn(ref.current, 'goBack');
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      expect(goBack).toHaveBeenCalledTimes(expectedCallCount);
+    },
+  );
+}
 
 test('an http frame is kept out, and the page around it stays', () => {
   const { onFailure } = open();

@@ -1,6 +1,6 @@
 /** The in-app browser's web view, which loads https and nothing else. */
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { isHttps } from '../../rules/links';
 import { colors } from '../../theme';
@@ -14,9 +14,11 @@ const isBlank = (url: string | undefined): boolean => !url || /^(about|chrome-er
 const isAllowed = (url: string): boolean => isBlank(url) || isHttps(url);
 
 export function HttpsWebView(props: WebViewProps): ReactElement | null {
-  const { url, onProgress, onPage, onFailure } = props;
+  const { url, onProgress, onPage, onNavigationBlocked, onFailure } = props;
   const view = useRef<WebView>(null);
   const [strayedFrom, setStrayedFrom] = useState<string>();
+  const [canGoBack, setCanGoBack] = useState(false);
+  const hasLoadedPage = useRef(false);
 
   // Android does not ask about the first page, and loads any other if JavaScript is slow to answer.
   const refused = !isHttps(url) || strayedFrom === url;
@@ -24,6 +26,20 @@ export function HttpsWebView(props: WebViewProps): ReactElement | null {
   useEffect(() => {
     if (refused) reportRefusal();
   }, [refused, url]);
+  useEffect(() => {
+    if (!canGoBack) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      view.current?.goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [canGoBack]);
+
+  function reportBlockedUrl(): void {
+    if (hasLoadedPage.current) onNavigationBlocked();
+    else onFailure('insecure');
+  }
+
   if (refused) return null;
 
   return (
@@ -37,10 +53,11 @@ export function HttpsWebView(props: WebViewProps): ReactElement | null {
       onShouldStartLoadWithRequest={request => {
         if (isAllowed(request.url)) return true;
         // A frame that is kept out leaves the page around it readable. Android may omit the field.
-        if (request.isTopFrame !== false) onFailure('insecure');
+        if (request.isTopFrame !== false) reportBlockedUrl();
         return false;
       }}
       onNavigationStateChange={page => {
+        setCanGoBack(page.canGoBack);
         if (isHttps(page.url)) onPage({ url: page.url, title: page.title });
         else if (!isBlank(page.url)) setStrayedFrom(url);
       }}
@@ -48,8 +65,11 @@ export function HttpsWebView(props: WebViewProps): ReactElement | null {
         if (isHttps(targetUrl)) {
           view.current?.injectJavaScript(`location.assign(${JSON.stringify(targetUrl)}); true;`);
         } else if (!isBlank(targetUrl)) {
-          onFailure('insecure');
+          reportBlockedUrl();
         }
+      }}
+      onLoad={() => {
+        hasLoadedPage.current = true;
       }}
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
       onError={({ nativeEvent }) =>
