@@ -85,6 +85,21 @@ test('a long paste is kept whole and refused, and a double tap sends once', asyn
   expect(await app.field(page, 'Message').inputValue()).toBe('');
 });
 
+test('the error is visible in the space that a keyboard leaves on a 320x568 screen', async () => {
+  const { page } = await phoneInMoab({ viewport: { width: 320, height: 568 } });
+  await app.openFeedback(page);
+  await app.field(page, 'Message').fill('Too short');
+  await app.tap(page, 'Send');
+  await app.field(page, 'Message').focus();
+  await page.setViewportSize({ width: 320, height: 350 });
+  const isErrorUncovered = () =>
+    page.getByRole('alert').evaluate(element => {
+      const { left, bottom } = element.getBoundingClientRect();
+      return element.contains(document.elementFromPoint(left + 1, bottom - 1));
+    });
+  await expect.poll(isErrorUncovered).toBe(true);
+});
+
 test('offline, a related place is found among cached places, and Delete asks first', async () => {
   const { page, setOffline } = await phoneInMoab();
   await app.searching(page, 'lat=39', () => app.enterLocation(page, 'Denver, CO'));

@@ -1,7 +1,7 @@
 /** The feedback form. Every change is kept as the draft, and Send stays above the keyboard. */
 import { FEEDBACK_CATEGORIES, MAX_MESSAGE_LENGTH, MIN_MESSAGE_LENGTH } from '@nearlands/contract';
 import { useFormik } from 'formik';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -24,8 +24,11 @@ import { TextField } from '../common/TextField';
 import { Tile, TileGrid } from '../common/Tile';
 import { RelatedPlaceField } from './RelatedPlaceField';
 
-/** Small enough that the whole field fits between the heading and an open keyboard. */
 const MESSAGE_SHARE_OF_SCREEN = 0.2;
+/** Two lines of text and the input's padding. */
+const MIN_MESSAGE_HEIGHT = 64;
+/** The row under the input that holds the counter and the error, with its margins. */
+const COUNTER_ROW_HEIGHT = 36;
 
 function selectDraftHint({ feedback: { draft, draftIsStored } }: RootState): string {
   if (!draft?.message) return `At least ${MIN_MESSAGE_LENGTH} characters`;
@@ -37,10 +40,11 @@ export function FeedbackForm({ onQueued }: { onQueued: () => void }): ReactEleme
   const draftHint = useAppSelector(selectDraftHint);
   const [initialValues] = useState(() => dispatch(openDraft()));
   const [sendProblem, setSendProblem] = useState<Problem>();
-  const { height } = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
+  const [viewportHeight, setViewportHeight] = useState(windowHeight);
+  const [messageLayout, setMessageLayout] = useState({ y: 0, height: 0 });
   const scroller = useRef<ScrollView>(null);
   const messageInput = useRef<TextInput>(null);
-  const messageTop = useRef(0);
 
   const form = useFormik<FeedbackDraft>({
     initialValues,
@@ -64,13 +68,25 @@ export function FeedbackForm({ onQueued }: { onQueued: () => void }): ReactEleme
     void dispatch(keepDraft(draft));
   }
 
-  /** Brings the field into view with its counter and its error. */
-  function showMessage(): void {
-    scroller.current?.scrollTo({ y: messageTop.current - space.sm });
-  }
+  // The keyboard shrinks the viewport, on a small phone to about 100 points.
+  const messageHeight = Math.min(
+    Math.round(windowHeight * MESSAGE_SHARE_OF_SCREEN),
+    Math.max(MIN_MESSAGE_HEIGHT, viewportHeight - COUNTER_ROW_HEIGHT),
+  );
+
+  /** If the section is taller than the viewport, its bottom, which holds the error, stays visible. */
+  const scrollToMessage = useCallback(() => {
+    const topOffset = messageLayout.y - space.sm;
+    const bottomOffset = messageLayout.y + messageLayout.height + space.sm - viewportHeight;
+    scroller.current?.scrollTo({ y: Math.max(topOffset, bottomOffset) });
+  }, [messageLayout, viewportHeight]);
+
+  useEffect(() => {
+    if (messageInput.current?.isFocused()) scrollToMessage();
+  }, [scrollToMessage]);
 
   function send(): void {
-    showMessage();
+    scrollToMessage();
     void form.submitForm();
   }
 
@@ -78,7 +94,7 @@ export function FeedbackForm({ onQueued }: { onQueued: () => void }): ReactEleme
     <>
       <ScrollView
         ref={scroller}
-        onLayout={() => messageInput.current?.isFocused() && showMessage()}
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={surfaces.page}
       >
@@ -96,19 +112,16 @@ export function FeedbackForm({ onQueued }: { onQueued: () => void }): ReactEleme
             ))}
           </TileGrid>
         </Section>
-        <Section
-          title="Message"
-          onLayout={event => (messageTop.current = event.nativeEvent.layout.y)}
-        >
+        <Section title="Message" onLayout={event => setMessageLayout(event.nativeEvent.layout)}>
           <TextField
             ref={messageInput}
             label="Message"
             placeholder={CATEGORY_INFO[category].prompt}
             value={message}
-            onFocus={showMessage}
+            onFocus={scrollToMessage}
             onChangeText={text => edit({ message: text })}
             limit={MAX_MESSAGE_LENGTH}
-            height={Math.round(height * MESSAGE_SHARE_OF_SCREEN)}
+            height={messageHeight}
             hint={draftHint}
             problem={form.errors.message}
             wasSubmitted={form.submitCount > 0}
