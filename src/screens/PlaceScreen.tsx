@@ -28,6 +28,7 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactE
   const origin = useAppSelector(selectDistanceOrigin);
   const unit = useAppSelector(selectUnit);
   const known = place ?? favorite;
+  const lastKnownStatus = status === 'unreachable' && favorite?.unlisted ? 'unlisted' : status;
   const distance =
     known && origin && `${formatDistance(distanceMi(origin, known), unit)} from ${origin.label}`;
 
@@ -53,7 +54,11 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactE
           />
         </Card>
       )}
-      {place ? <PlaceSections place={place} /> : <MissingPlace status={status} retry={retry} />}
+      {place ? (
+        <PlaceSections place={place} />
+      ) : (
+        <MissingPlace status={lastKnownStatus} retry={retry} />
+      )}
     </PlaceFrame>
   );
 }
