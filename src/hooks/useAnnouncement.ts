@@ -1,9 +1,15 @@
-/** Has VoiceOver read a message. Android reads live regions by itself; iOS has none. */
-import { useEffect } from 'react';
+/** Announces `message` through VoiceOver when it changes, since iOS has no live regions. */
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-export function useAnnouncement(message: string): void {
+export function useAnnouncement(message: string | undefined): void {
+  // Undefined outside the navigator, where notices are rendered.
+  const navigation = useContext(NavigationContext);
   useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    const isVisible = navigation?.isFocused() ?? true;
+    if (Platform.OS === 'ios' && message && isVisible) {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
+  }, [message, navigation]);
 }

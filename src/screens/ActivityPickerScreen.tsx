@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
 import { Button, ButtonRow } from '../components/common/Button';
 import { IconButton } from '../components/common/IconButton';
+import { LiveRegion } from '../components/common/LiveRegion';
 import { Screen } from '../components/common/Screen';
 import { TileGrid } from '../components/common/Tile';
 import { ActivityGuideSheet } from '../components/find/ActivityGuideSheet';
@@ -58,10 +59,13 @@ export function ActivityPickerScreen({ navigation }: RootScreenProps<'Activities
 
 function SelectionCount(): ReactElement {
   const count = useAppSelector(state => state.filters.activities.length);
+  const countLabel = `${count} selected`;
   return (
-    <View aria-live="polite" style={[styles.count, count > 0 && styles.some]}>
-      <AppText variant="smallStrong" maxFontSizeMultiplier={1.2}>{`${count} selected`}</AppText>
-    </View>
+    <LiveRegion announcement={countLabel} style={[styles.count, count > 0 && styles.some]}>
+      <AppText variant="smallStrong" maxFontSizeMultiplier={1.2}>
+        {countLabel}
+      </AppText>
+    </LiveRegion>
   );
 }
 

@@ -1,11 +1,12 @@
 /** An amber strip that explains the state of a screen, with what to do about it. */
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { counted } from '../../rules/words';
 import { colors, radius, space } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Tappable } from './Tappable';
 
 interface Props {
@@ -16,7 +17,7 @@ interface Props {
 
 export function Banner({ icon, message, action }: Props): ReactElement {
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <LiveRegion announcement={message} style={styles.banner}>
       <Icon name={icon} size={18} color={colors.waiting} />
       <AppText variant="smallStrong" color={colors.waiting} style={styles.message}>
         {message}
@@ -28,7 +29,7 @@ export function Banner({ icon, message, action }: Props): ReactElement {
           </AppText>
         </Tappable>
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

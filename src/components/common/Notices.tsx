@@ -1,6 +1,6 @@
 /** Floats the store's notices above the tab bar for a few seconds each. */
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -14,6 +14,7 @@ import { colors, space, surfaces, TAB_BAR_HEIGHT } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
+import { LiveRegion } from './LiveRegion';
 
 const GLANCE_MS = 3000;
 const TIME_TO_ACT_MS = 8000;
@@ -22,11 +23,12 @@ export function Notices(): ReactElement {
   const notices = useAppSelector(state => state.notices);
   const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + space.md;
   return (
-    <View role="status" aria-live="polite" style={[styles.stack, { bottom }]}>
+    <LiveRegion role="status" style={[styles.stack, { bottom }]}>
       {notices.map(notice => (
-        <NoticeBar key={notice.id} notice={notice} />
+        // A repeated message keeps its key, so it is not animated or announced again.
+        <NoticeBar key={notice.undo ? notice.id : notice.message} notice={notice} />
       ))}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -6,7 +6,7 @@ import { Pressable } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, radius, space, surfaces } from '../../theme';
 import { Icon } from './Icon';
-import { PressableContext, Tappable } from './Tappable';
+import { PressableContext, type PressableProps, Tappable } from './Tappable';
 
 interface Props {
   deleteLabel: string;
@@ -30,7 +30,7 @@ export function SwipeCard({ deleteLabel, onDelete, buttons, children }: Props): 
   );
 
   return (
-    <PressableContext value={Pressable}>
+    <PressableContext value={GesturePressable}>
       <Swipeable
         overshootRight={false}
         renderRightActions={renderDelete}
@@ -45,6 +45,14 @@ export function SwipeCard({ deleteLabel, onDelete, buttons, children }: Props): 
       </Swipeable>
     </PressableContext>
   );
+}
+
+/**
+ * gesture-handler's Pressable does not convert `aria-label` for the native view. With a `hitSlop`
+ * of 0 it also ignores a press at (0, 0), the position that a TalkBack click reports.
+ */
+function GesturePressable(props: PressableProps): ReactElement {
+  return <Pressable {...props} accessibilityLabel={props['aria-label']} hitSlop={1} />;
 }
 
 const styles = StyleSheet.create({

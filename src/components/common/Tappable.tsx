@@ -23,12 +23,12 @@ interface PressProps extends AccessibilityProps {
   children: ReactNode;
 }
 
-type PressableKind = ComponentType<
-  PressProps & { style: (state: { pressed: boolean }) => StyleProp<ViewStyle> }
->;
+export interface PressableProps extends PressProps {
+  style: (state: { pressed: boolean }) => StyleProp<ViewStyle>;
+}
 
 /** A swipe row swaps in gesture-handler's Pressable, since React Native's fires after a swipe. */
-export const PressableContext = createContext<PressableKind>(Pressable);
+export const PressableContext = createContext<ComponentType<PressableProps>>(Pressable);
 
 export type TappableProps = PressProps & { style?: StyleProp<ViewStyle> };
 

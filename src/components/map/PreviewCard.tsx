@@ -9,6 +9,7 @@ import { useHandOffs } from '../../hooks/useHandOffs';
 import { colors, space, surfaces } from '../../theme';
 import type { Search } from '../../types/search';
 import { Button, ButtonRow } from '../common/Button';
+import { LiveRegion } from '../common/LiveRegion';
 import { ResultRow } from '../find/ResultRow';
 
 interface Props {
@@ -27,11 +28,12 @@ export function PreviewCard({ place, search, onCover }: Props): ReactElement {
   }));
   return (
     <Animated.View
-      aria-live="polite"
       onLayout={event => onCover(event.nativeEvent.layout.height + space.md)}
       style={[styles.card, rising]}
     >
-      <ResultRow place={place} search={search} />
+      <LiveRegion announcement={place.name}>
+        <ResultRow place={place} search={search} />
+      </LiveRegion>
       <ButtonRow style={styles.buttons}>
         <Button grow={1} kind="outlined" label="Directions" onPress={() => openDirections(place)} />
         <Button
