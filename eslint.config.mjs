@@ -105,6 +105,19 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['src/**'],
+    ignores: ['src/components/common/LiveRegion.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name="aria-live"]',
+          message: 'Use LiveRegion: aria-live alone is not announced on iOS or Android.',
+        },
+      ],
+    },
+  },
   forbidImports(['src/**'], notTheApp, nativeAdapters),
   ...APP_LAYERS.map((layer, index) =>
     forbidImports(

@@ -1,17 +1,20 @@
 /** Home: the origin, the location box, and under it the results or the suggestions. */
-import { type ReactElement, useCallback, useRef } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
+import { LandTypeSheet, RadiusSheet } from '../components/find/FilterSheets';
 import { OriginHeading } from '../components/find/OriginHeading';
 import { Results } from '../components/find/Results';
 import { SuggestionPanel } from '../components/find/SuggestionPanel';
+import { SaveSearchSheet } from '../components/saved/SaveSearchSheet';
 import { useLocationEntry } from '../hooks/useLocationEntry';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { selectSearchStatus } from '../store/search/slice';
 import { searchNearMe } from '../store/search/thunks';
 import { colors, space, surfaces } from '../theme';
+import type { FindSheet } from '../types/search';
 
 export function FindScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -20,6 +23,9 @@ export function FindScreen(): ReactElement {
   const input = useRef<TextInput>(null);
   const focusEntry = useCallback(() => input.current?.focus(), []);
   const isSuggesting = suggestions.status !== 'tooShort';
+  // Held here, since the controls that open a sheet can unmount when the results change.
+  const [openSheet, setOpenSheet] = useState<FindSheet>();
+  const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
     <Screen>
@@ -43,15 +49,25 @@ export function FindScreen(): ReactElement {
           }
         />
       </View>
-      {isSuggesting && <SuggestionPanel suggestions={suggestions} onChoose={choose} />}
-      <View style={isSuggesting ? styles.hidden : surfaces.fill}>
-        <Results onEnterLocation={focusEntry} />
+      <View style={surfaces.fill}>
+        {/* Covered rather than `display: 'none'`, which destroys the native map view on iOS. */}
+        <View
+          collapsable={false}
+          accessibilityElementsHidden={isSuggesting}
+          importantForAccessibility={isSuggesting ? 'no-hide-descendants' : 'auto'}
+          style={surfaces.fill}
+        >
+          <Results onEnterLocation={focusEntry} onOpenSheet={setOpenSheet} />
+        </View>
+        {isSuggesting && <SuggestionPanel suggestions={suggestions} onChoose={choose} />}
       </View>
+      {openSheet === 'radius' && <RadiusSheet onClose={closeSheet} />}
+      {openSheet === 'landTypes' && <LandTypeSheet onClose={closeSheet} />}
+      {openSheet === 'saveSearch' && <SaveSearchSheet onClose={closeSheet} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   top: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: 6 },
-  hidden: { display: 'none' },
 });

@@ -34,3 +34,5 @@ export interface ShownResults extends SearchResults {
   /** When the places were found, if that was at an earlier position than the present one. */
   earlierPositionAt?: number;
 }
+
+export type FindSheet = 'radius' | 'landTypes' | 'saveSearch';

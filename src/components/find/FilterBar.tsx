@@ -1,6 +1,6 @@
 /** The two rows of filters: activities, then Any or All, radius and land types. */
 import type { ActivityCode, MatchMode } from '@nearlands/contract';
-import { memo, type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ACTIVITY_INFO } from '../../data/activities';
 import { useDestinations } from '../../hooks/useDestinations';
@@ -11,9 +11,9 @@ import { selectFilters } from '../../store/search/filters';
 import { changeFilters, toggleActivity } from '../../store/search/thunks';
 import { selectUnit } from '../../store/settings';
 import { space } from '../../theme';
+import type { FindSheet } from '../../types/search';
 import { Chip } from '../common/Chip';
 import { type Segment, SegmentedControl } from '../common/SegmentedControl';
-import { LandTypeSheet, RadiusSheet } from './FilterSheets';
 
 /** One tap away, without opening the picker. */
 const SUGGESTED_ACTIVITIES: ActivityCode[] = [
@@ -29,13 +29,15 @@ const MODES: Segment<MatchMode>[] = [
   { value: 'all', label: 'All' },
 ];
 
-export const FilterBar = memo(function FilterBar(): ReactElement {
+export const FilterBar = memo(function FilterBar({
+  onOpenSheet,
+}: {
+  onOpenSheet: (sheet: FindSheet) => void;
+}): ReactElement {
   const dispatch = useAppDispatch();
   const { openActivities } = useDestinations();
   const { activities, mode, radiusMi, landTypes } = useAppSelector(selectFilters);
   const radiusLabel = formatDistance(radiusMi, useAppSelector(selectUnit));
-  const [sheet, setSheet] = useState<'radius' | 'landTypes'>();
-  const closeSheet = (): void => setSheet(undefined);
 
   return (
     <View style={styles.bar}>
@@ -60,17 +62,15 @@ export const FilterBar = memo(function FilterBar(): ReactElement {
           label={radiusLabel}
           spokenLabel={`Radius, ${radiusLabel}`}
           trailingIcon="chevron-down"
-          onPress={() => setSheet('radius')}
+          onPress={() => onOpenSheet('radius')}
         />
         <Chip
           kind={landTypes.length > 0 ? 'chosen' : 'plain'}
           label={describeLandTypes(landTypes)}
           trailingIcon="chevron-down"
-          onPress={() => setSheet('landTypes')}
+          onPress={() => onOpenSheet('landTypes')}
         />
       </ChipRow>
-      {sheet === 'radius' && <RadiusSheet onClose={closeSheet} />}
-      {sheet === 'landTypes' && <LandTypeSheet onClose={closeSheet} />}
     </View>
   );
 });

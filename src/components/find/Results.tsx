@@ -6,19 +6,25 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { storeFilters } from '../../store/search/filters';
 import { selectResults } from '../../store/search/slice';
 import { space, surfaces } from '../../theme';
+import type { FindSheet } from '../../types/search';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ResultsMap } from '../map/ResultsMap';
 import { FilterBar } from './FilterBar';
 import { NoRows } from './NoRows';
+import { ResultsHeading } from './ResultsHeading';
 import { ResultsList } from './ResultsList';
 import { SearchBanners } from './SearchBanners';
 
+interface Props {
+  onEnterLocation: () => void;
+  onOpenSheet: (sheet: FindSheet) => void;
+}
+
 export const Results = memo(function Results({
   onEnterLocation,
-}: {
-  onEnterLocation: () => void;
-}): ReactElement {
+  onOpenSheet,
+}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { MapView } = useServices();
   const mapped = useAppSelector(state =>
@@ -27,13 +33,24 @@ export const Results = memo(function Results({
 
   const header = (
     <>
-      <FilterBar />
+      <FilterBar onOpenSheet={onOpenSheet} />
       <SearchBanners onEnterLocation={onEnterLocation} />
     </>
   );
 
-  if (!mapped?.places.length)
-    return <ResultsList header={header} whenEmpty={<NoRows onEnterLocation={onEnterLocation} />} />;
+  if (!mapped?.places.length) {
+    return (
+      <ResultsList
+        header={
+          <>
+            {header}
+            <ResultsHeading onOpenSheet={onOpenSheet} />
+          </>
+        }
+        whenEmpty={<NoRows onEnterLocation={onEnterLocation} />}
+      />
+    );
+  }
 
   if (!MapView) {
     return (
@@ -57,7 +74,11 @@ export const Results = memo(function Results({
   return (
     <>
       <View style={styles.overMap}>{header}</View>
-      <ResultsMap MapView={MapView} results={mapped} />
+      <ResultsMap
+        MapView={MapView}
+        results={mapped}
+        onSaveSearch={() => onOpenSheet('saveSearch')}
+      />
     </>
   );
 });

@@ -10,7 +10,6 @@ import { colors, surfaces } from '../../theme';
 import { CardList } from '../common/CardList';
 import { ResultRow } from './ResultRow';
 import { ResultsFooter } from './ResultsFooter';
-import { ResultsHeading } from './ResultsHeading';
 
 interface Props {
   /** Scrolls away with the rows, which leaves a small screen room for them. */
@@ -52,12 +51,7 @@ export function ResultsList({ header, whenEmpty }: Props): ReactElement {
           </View>
         )
       }
-      ListHeaderComponent={
-        <>
-          {header}
-          {results && results.total > 0 && <ResultsHeading total={results.total} />}
-        </>
-      }
+      ListHeaderComponent={header}
       ListEmptyComponent={whenEmpty}
       ListFooterComponent={results && <ResultsFooter results={results} />}
       onEndReachedThreshold={1}

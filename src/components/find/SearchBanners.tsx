@@ -5,10 +5,10 @@ import { useHandOffs } from '../../hooks/useHandOffs';
 import { useNow } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { formatAge } from '../../rules/time';
-import { askPermission, selectFix, selectPermission } from '../../store/location';
+import { selectFix, selectPermission } from '../../store/location';
 import { selectShowsSavedResults } from '../../store/search/selectors';
 import { selectResults, selectSearchStatus } from '../../store/search/slice';
-import { refreshSearch } from '../../store/search/thunks';
+import { refreshSearch, searchNearMe } from '../../store/search/thunks';
 import { colors } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Banner, SavedDataBanner } from '../common/Banner';
@@ -34,7 +34,7 @@ export const SearchBanners = memo(function SearchBanners({
   // System settings list no location switch until the app has asked once.
   const turnOn =
     permission === 'askable'
-      ? { label: 'Turn on', onPress: () => void dispatch(askPermission()) }
+      ? { label: 'Turn on', onPress: () => void dispatch(searchNearMe()) }
       : { label: 'Open settings', onPress: openSystemSettings };
 
   return (

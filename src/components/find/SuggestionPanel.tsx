@@ -15,7 +15,11 @@ interface Props {
 
 export function SuggestionPanel(props: Props): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.panel}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.overlay}
+      contentContainerStyle={styles.panel}
+    >
       <Card>{rowsFor(props)}</Card>
     </ScrollView>
   );
@@ -57,5 +61,6 @@ function rowsFor({ suggestions: { status, list, retry }, onChoose }: Props): Rea
 }
 
 const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, backgroundColor: colors.canvas },
   panel: { ...surfaces.list, paddingTop: space.xs },
 });

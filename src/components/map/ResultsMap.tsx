@@ -9,16 +9,16 @@ import { space } from '../../theme';
 import type { MapViewProps } from '../../types/map';
 import type { ShownResults } from '../../types/search';
 import { IconButton } from '../common/IconButton';
-import { SaveSearchButton } from '../saved/SaveSearchButton';
 import { MapLabel } from './MapLabel';
 import { PreviewCard } from './PreviewCard';
 
 interface Props {
   MapView: ComponentType<MapViewProps>;
   results: ShownResults;
+  onSaveSearch: () => void;
 }
 
-export function ResultsMap({ MapView, results }: Props): ReactElement {
+export function ResultsMap({ MapView, results, onSaveSearch }: Props): ReactElement {
   const { search, places } = results;
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [cardHeight, setCardHeight] = useState(0);
@@ -56,7 +56,12 @@ export function ResultsMap({ MapView, results }: Props): ReactElement {
           <PinCount results={results} />
           {tilesFailed && <MapLabel text="Some of the map didn't load. The list still works." />}
         </View>
-        <SaveSearchButton floating />
+        <IconButton
+          floating
+          icon="bookmark-plus-outline"
+          label="Save search"
+          onPress={onSaveSearch}
+        />
         <IconButton
           floating
           icon="fit-to-screen-outline"
