@@ -1,5 +1,7 @@
 /** The places command, as an editor runs it. */
 import { expect, test } from 'vitest';
+import { writePlaces } from '../../backend/src/modules/places/writes';
+import { makePlace } from '../support/places';
 import { runNode } from '../support/serverProcess';
 import { npsPage, npsPark, shortPlace } from './support/fixtures';
 import { createWorkbench } from './support/workbench';
@@ -50,6 +52,15 @@ test('import, find, export, correct, count, remove and revert', async () => {
     'published again, with its corrections',
   );
   expect((await bench.place('nps-yell')).overview).toBe('Corrected.');
+});
+
+test.each([500, 1001])('an export of %i places has each id once, in order', async placeCount => {
+  const ids = Array.from({ length: placeCount }, (_, index) => `place-${index}`);
+  await writePlaces(
+    bench.db,
+    ids.map(id => makePlace({ id })),
+  );
+  expect(await bench.ids()).toEqual(ids.toSorted());
 });
 
 test.each([

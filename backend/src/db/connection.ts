@@ -2,7 +2,6 @@
 import { userInfo } from 'node:os';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import type { Tables } from './tables';
 
 /** A pool, or a transaction on one. */
@@ -26,7 +25,7 @@ export function connect(url: string, answerWithinMs?: number): Database {
   pool.on('connect', client => client.on('error', () => {}));
   if (answerWithinMs) dropSilentConnections(pool, answerWithinMs);
 
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool, cursor: Cursor }) });
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 
 /** pg's own query_timeout would hand the stuck connection to the next query. */

@@ -28,7 +28,7 @@ const ITEMS_PER_QUERY = 500;
 
 /**
  * Oldest first, a batch at a time. Each batch is a query of its own: a cursor would hold a
- * transaction open while a pager waits, and pg-cursor never settles if its connection is lost.
+ * transaction open while a pager waits.
  */
 export async function* readInbox(db: Database, filter: InboxFilter): AsyncGenerator<InboxItem> {
   const { onlyOpen, category, place, since, until } = filter;

@@ -1,7 +1,8 @@
 /** Reads the published places. */
 import type { ActivityCode, Place } from '@nearlands/contract';
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../db/connection';
+import type { Tables } from '../../db/tables';
 
 /** What the indexes need of a place. */
 export type PlaceSummary = Pick<Place, 'id' | 'name' | 'landType' | 'state' | 'lat' | 'lng'> & {
@@ -15,21 +16,30 @@ export async function readRevision(db: Database): Promise<string> {
   return row.revision;
 }
 
-/** In batches, between which the server goes on answering requests. */
-export async function* readSummaries(db: Database): AsyncGenerator<PlaceSummary[]> {
+/** Yields the rows of `query` in id order. Each batch is a separate query, so no connection is held. */
+export async function* readPlaceBatches<Row extends { id: string }>(
+  query: SelectQueryBuilder<Tables, 'places', Row>,
+  batchSize: number,
+): AsyncGenerator<Row[]> {
   let lastId: string | undefined = '';
   while (lastId !== undefined) {
-    const batch: PlaceSummary[] = await db
-      .selectFrom('places')
-      .select(['id', 'name', 'land_type as landType', 'state', 'lat', 'lng'])
-      .select(sql<ActivityCode[]>`to_json(activities)`.as('activities'))
+    const batch: Row[] = await query
       .where('id', '>', lastId)
       .orderBy('id')
-      .limit(SUMMARIES_PER_QUERY)
+      .limit(batchSize)
       .execute();
     yield batch;
-    lastId = batch[SUMMARIES_PER_QUERY - 1]?.id;
+    lastId = batch[batchSize - 1]?.id;
   }
+}
+
+/** In batches, between which the server goes on answering requests. */
+export function readSummaries(db: Database): AsyncGenerator<PlaceSummary[]> {
+  const query = db
+    .selectFrom('places')
+    .select(['id', 'name', 'land_type as landType', 'state', 'lat', 'lng'])
+    .select(sql<ActivityCode[]>`to_json(activities)`.as('activities'));
+  return readPlaceBatches(query, SUMMARIES_PER_QUERY);
 }
 
 /** The stored JSON of each place that is still published, in the order of the ids. */

@@ -2,6 +2,7 @@
 import { ACTIVITY_CODES, LAND_TYPES, STATE_NAMES } from '@nearlands/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/connection';
+import { readPlaceBatches } from '../../places/queries';
 import { plainWords } from '../cleaning/text';
 import { groupBy } from '../lists';
 import { mergeIdentity } from '../publishing/merge';
@@ -56,11 +57,10 @@ export async function findPlaces(db: Database, text: string): Promise<FoundPlace
 /** One line of JSON for each of the places named, or for every place. */
 export async function* exportPlaces(db: Database, ids: string[]): AsyncGenerator<string> {
   if (ids.length === 0) {
-    const all = db
-      .selectFrom('places')
-      .select(sql<string>`body::text`.as('json'))
-      .orderBy('id');
-    for await (const { json } of all.stream(EXPORT_BATCH_SIZE)) yield json;
+    const query = db.selectFrom('places').select(['id', sql<string>`body::text`.as('json')]);
+    for await (const batch of readPlaceBatches(query, EXPORT_BATCH_SIZE)) {
+      yield* batch.map(row => row.json);
+    }
     return;
   }
   const placeIds = await requirePlaceIds(db, ids);
