@@ -2,7 +2,7 @@
 export const APP_NAME = 'Nearlands';
 export const APP_VERSION = '1.0.0';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+export const BACKEND_TIMEOUT_MS = 10_000;
 export const POSITION_TIMEOUT_MS = 10_000;
 export const SUGGEST_DEBOUNCE_MS = 300;
 

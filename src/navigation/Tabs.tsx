@@ -16,7 +16,7 @@ import { TabStack } from './TabStack';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-function tabOptions(
+function createTabOptions(
   title: string,
   icon: IconName,
   focusedIcon: IconName,
@@ -47,18 +47,24 @@ export function Tabs(): ReactElement {
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottom }],
       }}
     >
-      <Tab.Screen name="FindTab" options={tabOptions('Find', 'compass-outline', 'compass')}>
+      <Tab.Screen name="FindTab" options={createTabOptions('Find', 'compass-outline', 'compass')}>
         {() => <TabStack first="Find" />}
       </Tab.Screen>
-      <Tab.Screen name="FavoritesTab" options={tabOptions('Favorites', 'star-outline', 'star')}>
+      <Tab.Screen
+        name="FavoritesTab"
+        options={createTabOptions('Favorites', 'star-outline', 'star')}
+      >
         {() => <TabStack first="Favorites" />}
       </Tab.Screen>
-      <Tab.Screen name="SavedTab" options={tabOptions('Saved', 'bookmark-outline', 'bookmark')}>
+      <Tab.Screen
+        name="SavedTab"
+        options={createTabOptions('Saved', 'bookmark-outline', 'bookmark')}
+      >
         {() => <TabStack first="Saved" />}
       </Tab.Screen>
       <Tab.Screen
         name="MoreTab"
-        options={tabOptions(
+        options={createTabOptions(
           'More',
           'dots-horizontal-circle-outline',
           'dots-horizontal-circle',

@@ -11,7 +11,7 @@ export function distanceFigure(miles: number, unit: DistanceUnit): string {
   return (miles * UNITS_PER_MILE[unit]).toFixed(miles < ONE_DECIMAL_BELOW_MI ? 1 : 0);
 }
 
-export function formatDistance(miles: number, unit: DistanceUnit): string {
+export function formatDistanceWithUnit(miles: number, unit: DistanceUnit): string {
   return `${distanceFigure(miles, unit)} ${unit}`;
 }
 

@@ -11,7 +11,7 @@ import { ACTIVITY_INFO } from '../data/activities';
 import { LAND_TYPE_INFO } from '../data/landTypes';
 import type { Origin, Search, SearchResults, ShownResults } from '../types/search';
 import type { DistanceUnit } from '../types/settings';
-import { byDistanceFrom, formatDistance } from './distance';
+import { byDistanceFrom, formatDistanceWithUnit } from './distance';
 import { dotted } from './words';
 
 /** Cached "Near me" results still count as from here within this distance. */
@@ -84,7 +84,7 @@ export function describeActivities({ activities, mode }: Search): string {
 export function describeArea({ origin, radiusMi, landTypes }: Search, unit: DistanceUnit): string {
   return dotted(
     origin.label,
-    formatDistance(radiusMi, unit),
+    formatDistanceWithUnit(radiusMi, unit),
     landTypes.length > 0 && describeLandTypes(landTypes),
   );
 }

@@ -11,7 +11,7 @@ import { PlaceSections } from '../components/place/PlaceSections';
 import { QuickActions } from '../components/place/QuickActions';
 import { usePlace } from '../hooks/usePlace';
 import { useAppSelector } from '../hooks/useStore';
-import { formatDistance } from '../rules/distance';
+import { formatDistanceWithUnit } from '../rules/distance';
 import { stateName } from '../rules/place';
 import { dotted } from '../rules/words';
 import { selectConnected } from '../store/lifecycle';
@@ -30,7 +30,9 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactE
   const known = place ?? favorite;
   const lastKnownStatus = status === 'unreachable' && favorite?.unlisted ? 'unlisted' : status;
   const distance =
-    known && origin && `${formatDistance(distanceMi(origin, known), unit)} from ${origin.label}`;
+    known &&
+    origin &&
+    `${formatDistanceWithUnit(distanceMi(origin, known), unit)} from ${origin.label}`;
 
   return (
     <PlaceFrame

@@ -9,7 +9,7 @@ import {
 } from '@nearlands/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
-import { REQUEST_TIMEOUT_MS } from '../config';
+import { BACKEND_TIMEOUT_MS } from '../config';
 import type { Backend } from '../types/services';
 import { BackendError } from './backendError';
 
@@ -26,7 +26,7 @@ export function createBackendClient(baseURL: string): Backend {
     const timer = setTimeout(() => {
       timedOut = true;
       abort();
-    }, REQUEST_TIMEOUT_MS);
+    }, BACKEND_TIMEOUT_MS);
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
     try {

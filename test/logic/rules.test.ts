@@ -1,6 +1,6 @@
 /** How distances, phones, times, searches and hand-offs read. */
 import { expect, test } from 'vitest';
-import { formatDistance, widerRadiusMi } from '../../src/rules/distance';
+import { formatDistanceWithUnit, widerRadiusMi } from '../../src/rules/distance';
 import { describeProgress } from '../../src/rules/feedbackProgress';
 import { directionsUrl, placeShareText } from '../../src/rules/handOffs';
 import { readPhone } from '../../src/rules/phone';
@@ -17,7 +17,7 @@ test.each([
   [10.5, '11 mi', '17 km'],
   [250, '250 mi', '402 km'],
 ])('%d mi reads %s or %s', (miles, inMiles, inKilometers) => {
-  expect([formatDistance(miles, 'mi'), formatDistance(miles, 'km')]).toEqual([
+  expect([formatDistanceWithUnit(miles, 'mi'), formatDistanceWithUnit(miles, 'km')]).toEqual([
     inMiles,
     inKilometers,
   ]);

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ACTIVITY_INFO } from '../../data/activities';
 import { useDestinations } from '../../hooks/useDestinations';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { formatDistance } from '../../rules/distance';
+import { formatDistanceWithUnit } from '../../rules/distance';
 import { describeLandTypes } from '../../rules/search';
 import { selectFilters } from '../../store/search/filters';
 import { changeFilters, toggleActivity } from '../../store/search/thunks';
@@ -37,7 +37,7 @@ export const FilterBar = memo(function FilterBar({
   const dispatch = useAppDispatch();
   const { openActivities } = useDestinations();
   const { activities, mode, radiusMi, landTypes } = useAppSelector(selectFilters);
-  const radiusLabel = formatDistance(radiusMi, useAppSelector(selectUnit));
+  const radiusLabel = formatDistanceWithUnit(radiusMi, useAppSelector(selectUnit));
 
   return (
     <View style={styles.bar}>

@@ -3,7 +3,7 @@ import { LAND_TYPES } from '@nearlands/contract';
 import type { ReactElement } from 'react';
 import { LAND_TYPE_INFO } from '../../data/landTypes';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { formatDistance, RADIUS_STEPS_MI } from '../../rules/distance';
+import { formatDistanceWithUnit, RADIUS_STEPS_MI } from '../../rules/distance';
 import { selectFilters } from '../../store/search/filters';
 import { changeFilters, toggleLandType } from '../../store/search/thunks';
 import { selectUnit } from '../../store/settings';
@@ -38,7 +38,7 @@ export function RadiusSheet({ onClose }: Props): ReactElement {
             aria-checked={step === radiusMi}
             icon={step === radiusMi ? 'radiobox-marked' : 'radiobox-blank'}
             iconColor={step === radiusMi ? colors.leaf : colors.softInk}
-            title={formatDistance(step, unit)}
+            title={formatDistanceWithUnit(step, unit)}
             trailing={false}
             onPress={() => choose(step)}
           />

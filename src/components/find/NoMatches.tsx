@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { useDestinations } from '../../hooks/useDestinations';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { formatDistance, widerRadiusMi } from '../../rules/distance';
+import { formatDistanceWithUnit, widerRadiusMi } from '../../rules/distance';
 import { changeFilters } from '../../store/search/thunks';
 import { selectUnit } from '../../store/settings';
 import type { Search } from '../../types/search';
@@ -32,12 +32,12 @@ export function NoMatches({ search }: { search: Search }): ReactElement {
     <EmptyState
       isUnderContent
       icon="binoculars"
-      title={`No places within ${formatDistance(search.radiusMi, unit)}`}
+      title={`No places within ${formatDistanceWithUnit(search.radiusMi, unit)}`}
       body={advice()}
     >
       {widerMi !== undefined && (
         <Button
-          label={`Widen to ${formatDistance(widerMi, unit)}`}
+          label={`Widen to ${formatDistanceWithUnit(widerMi, unit)}`}
           onPress={() => change({ radiusMi: widerMi })}
         />
       )}

@@ -5,7 +5,7 @@ import { LAND_TYPE_INFO } from '../../data/landTypes';
 import { useDestinations } from '../../hooks/useDestinations';
 import { useListedPlace } from '../../hooks/usePlace';
 import { useAppSelector } from '../../hooks/useStore';
-import { byDistanceFrom, formatDistance } from '../../rules/distance';
+import { byDistanceFrom, formatDistanceWithUnit } from '../../rules/distance';
 import { selectUnit } from '../../store/settings';
 import { colors } from '../../theme';
 import { Button } from '../common/Button';
@@ -46,7 +46,7 @@ function AttractionRow({
         icon={look?.icon ?? (placeId ? 'pine-tree' : 'map-marker-outline')}
         iconColor={look?.color}
         title={name}
-        detail={`${formatDistance(distanceMi(place, attraction), unit)} from here`}
+        detail={`${formatDistanceWithUnit(distanceMi(place, attraction), unit)} from here`}
         onPress={() => (placeId ? openPlace({ placeId, name }) : setShowsPin(true))}
       />
       {showsPin && (
