@@ -23,12 +23,17 @@ import type { ScreenProps } from '../types/navigation';
 export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactElement {
   const { placeId } = route.params;
   const { place, status, retry } = usePlace(placeId);
-  const favorite = useAppSelector(state => state.favorites.entities[placeId]);
+  // Selected narrowly, so that a star does not re-render the whole screen.
+  const fallbackFavorite = useAppSelector(state =>
+    place ? undefined : state.favorites.entities[placeId],
+  );
+  const note = useAppSelector(state => state.favorites.entities[placeId]?.note ?? '');
   const connected = useAppSelector(selectConnected);
   const origin = useAppSelector(selectDistanceOrigin);
   const unit = useAppSelector(selectUnit);
-  const known = place ?? favorite;
-  const lastKnownStatus = status === 'unreachable' && favorite?.unlisted ? 'unlisted' : status;
+  const known = place ?? fallbackFavorite;
+  const lastKnownStatus =
+    status === 'unreachable' && fallbackFavorite?.unlisted ? 'unlisted' : status;
   const distance =
     known &&
     origin &&
@@ -46,13 +51,13 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactE
       actions={<PlaceActions placeId={placeId} place={place} />}
     >
       {known && <QuickActions destination={known} phones={place?.phones} />}
-      {favorite && favorite.note !== '' && (
+      {note !== '' && (
         <Card>
           <ListRow
             icon="note-text-outline"
             iconColor={colors.action}
             title="Your note"
-            detail={favorite.note}
+            detail={note}
           />
         </Card>
       )}

@@ -7,7 +7,6 @@ import { useDestinations } from '../../hooks/useDestinations';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { formatDistanceWithUnit } from '../../rules/distance';
 import { describeLandTypes } from '../../rules/search';
-import { selectFilters } from '../../store/search/filters';
 import { changeFilters, toggleActivity } from '../../store/search/thunks';
 import { selectUnit } from '../../store/settings';
 import { space } from '../../theme';
@@ -29,51 +28,66 @@ const MODES: Segment<MatchMode>[] = [
   { value: 'all', label: 'All' },
 ];
 
-export const FilterBar = memo(function FilterBar({
-  onOpenSheet,
-}: {
+interface Props {
   onOpenSheet: (sheet: FindSheet) => void;
-}): ReactElement {
-  const dispatch = useAppDispatch();
-  const { openActivities } = useDestinations();
-  const { activities, mode, radiusMi, landTypes } = useAppSelector(selectFilters);
-  const radiusLabel = formatDistanceWithUnit(radiusMi, useAppSelector(selectUnit));
+}
 
+/** Each row selects its own state, so a change in one does not re-render the other. */
+export const FilterBar = memo(function FilterBar({ onOpenSheet }: Props): ReactElement {
   return (
     <View style={styles.bar}>
-      <ChipRow>
-        <Chip kind="action" icon="tune-variant" label="Activities" onPress={openActivities} />
-        {activities.map(code => (
-          <ActivityChip key={code} code={code} isChosen />
-        ))}
-        {SUGGESTED_ACTIVITIES.filter(code => !activities.includes(code)).map(code => (
-          <ActivityChip key={code} code={code} isChosen={false} />
-        ))}
-      </ChipRow>
-      <ChipRow>
-        <SegmentedControl
-          size="slim"
-          label="Match any or all of the activities"
-          segments={MODES}
-          value={mode}
-          onChange={chosen => void dispatch(changeFilters({ mode: chosen }))}
-        />
-        <Chip
-          label={radiusLabel}
-          spokenLabel={`Radius, ${radiusLabel}`}
-          trailingIcon="chevron-down"
-          onPress={() => onOpenSheet('radius')}
-        />
-        <Chip
-          kind={landTypes.length > 0 ? 'chosen' : 'plain'}
-          label={describeLandTypes(landTypes)}
-          trailingIcon="chevron-down"
-          onPress={() => onOpenSheet('landTypes')}
-        />
-      </ChipRow>
+      <ActivityRow />
+      <OptionRow onOpenSheet={onOpenSheet} />
     </View>
   );
 });
+
+function ActivityRow(): ReactElement {
+  const { openActivities } = useDestinations();
+  const activities = useAppSelector(state => state.filters.activities);
+  return (
+    <ChipRow>
+      <Chip kind="action" icon="tune-variant" label="Activities" onPress={openActivities} />
+      {activities.map(code => (
+        <ActivityChip key={code} code={code} isChosen />
+      ))}
+      {SUGGESTED_ACTIVITIES.filter(code => !activities.includes(code)).map(code => (
+        <ActivityChip key={code} code={code} isChosen={false} />
+      ))}
+    </ChipRow>
+  );
+}
+
+function OptionRow({ onOpenSheet }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const mode = useAppSelector(state => state.filters.mode);
+  const radiusMi = useAppSelector(state => state.filters.radiusMi);
+  const landTypes = useAppSelector(state => state.filters.landTypes);
+  const radiusLabel = formatDistanceWithUnit(radiusMi, useAppSelector(selectUnit));
+  return (
+    <ChipRow>
+      <SegmentedControl
+        size="slim"
+        label="Match any or all of the activities"
+        segments={MODES}
+        value={mode}
+        onChange={chosen => void dispatch(changeFilters({ mode: chosen }))}
+      />
+      <Chip
+        label={radiusLabel}
+        spokenLabel={`Radius, ${radiusLabel}`}
+        trailingIcon="chevron-down"
+        onPress={() => onOpenSheet('radius')}
+      />
+      <Chip
+        kind={landTypes.length > 0 ? 'chosen' : 'plain'}
+        label={describeLandTypes(landTypes)}
+        trailingIcon="chevron-down"
+        onPress={() => onOpenSheet('landTypes')}
+      />
+    </ChipRow>
+  );
+}
 
 const ActivityChip = memo(function ActivityChip({
   code,

@@ -1,10 +1,19 @@
 /** The results as rows, which page in as they scroll and stay, dimmed, while a new search loads. */
 import type { Place } from '@nearlands/contract';
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { type FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectConnected } from '../../store/lifecycle';
+import { selectResults, selectSearchStatus } from '../../store/search/slice';
 import { loadNextPage, refreshSearch } from '../../store/search/thunks';
 import { colors, surfaces } from '../../theme';
 import { CardList } from '../common/CardList';
@@ -17,36 +26,59 @@ interface Props {
   whenEmpty: ReactElement;
 }
 
-export function ResultsList({ header, whenEmpty }: Props): ReactElement {
-  const dispatch = useAppDispatch();
-  const { status, results, nextPage } = useAppSelector(state => state.search);
-  const connected = useAppSelector(selectConnected);
-  const [wasPulled, setPulled] = useState(false);
-  const list = useRef<FlatList<Place>>(null);
-  const isLoading = status === 'loading';
-  const searchKey = JSON.stringify(results?.search);
-  useScrollToTop(list);
+interface RowsProps extends Props {
+  isDimmed: boolean;
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
 
+export function ResultsList(props: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const isLoading = useAppSelector(state => selectSearchStatus(state) === 'loading');
+  const connected = useAppSelector(selectConnected);
+  // Deferred, so that a tapped filter is painted before every row re-renders.
+  const isDimmed = useDeferredValue(isLoading && connected) && isLoading;
+  const [isRefreshing, setRefreshing] = useState(false);
+  if (isRefreshing && !isLoading) setRefreshing(false);
+
+  const refreshResults = useCallback(() => {
+    dispatch(refreshSearch());
+    setRefreshing(true);
+  }, [dispatch]);
+
+  return (
+    <View aria-busy={isLoading} style={surfaces.fill}>
+      <Rows {...props} isDimmed={isDimmed} isRefreshing={isRefreshing} onRefresh={refreshResults} />
+    </View>
+  );
+}
+
+const Rows = memo(function Rows({
+  header,
+  whenEmpty,
+  isDimmed,
+  isRefreshing,
+  onRefresh,
+}: RowsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const results = useAppSelector(selectResults);
+  const nextPage = useAppSelector(state => state.search.nextPage);
+  const list = useRef<FlatList<Place>>(null);
+  const searchKey = JSON.stringify(results?.search);
+
+  useScrollToTop(list);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchKey]);
-
-  if (wasPulled && !isLoading) setPulled(false);
-
-  function refresh(): void {
-    dispatch(refreshSearch());
-    setPulled(true);
-  }
 
   return (
     <CardList
       ref={list}
       testID="results"
-      aria-busy={isLoading}
       data={results?.places}
       renderItem={({ item }) =>
         results && (
-          <View style={[styles.card, isLoading && connected && styles.dimmed]}>
+          <View style={[styles.card, isDimmed && styles.dimmed]}>
             <ResultRow place={item} search={results.search} />
           </View>
         )
@@ -59,8 +91,8 @@ export function ResultsList({ header, whenEmpty }: Props): ReactElement {
       keyboardDismissMode="on-drag"
       refreshControl={
         <RefreshControl
-          refreshing={wasPulled}
-          onRefresh={refresh}
+          refreshing={isRefreshing}
+          onRefresh={onRefresh}
           tintColor={colors.action}
           colors={[colors.action]}
           progressBackgroundColor={colors.raised}
@@ -68,7 +100,7 @@ export function ResultsList({ header, whenEmpty }: Props): ReactElement {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: surfaces.card,
