@@ -106,7 +106,6 @@ export function mapLayers(ground: keyof typeof INKS, textFont: string[]): MapLay
       circleStrokeColor: text,
       circleStrokeWidth: 3,
     }),
-    texts('selected-name', 'selected', IS_PIN, { ...nameStyle, textOffset: [0, 1.6] }),
     texts('selected-clearance', 'selected', IS_PIN, { ...clearance, textSize: 22 }),
   ];
 }

@@ -62,11 +62,7 @@ function NoticeBar({ notice: { id, message, isProblem, undo } }: { notice: Notic
       ) : (
         <Icon name="check" />
       )}
-      <AppText
-        variant="smallStrong"
-        numberOfLines={isProblem ? undefined : 2}
-        style={styles.message}
-      >
+      <AppText variant="smallStrong" numberOfLines={undo ? 2 : undefined} style={styles.message}>
         {message}
       </AppText>
       {undo && <LinkButton label="Undo" icon="undo" onPress={() => putBack(undo)} />}

@@ -23,7 +23,7 @@ export function NoRows({ onEnterLocation }: { onEnterLocation: () => void }): Re
   if (status === 'failed') {
     const body = connected
       ? "Or our server isn't answering. Check your signal, then try again."
-      : "This search isn't saved on your phone. It runs as soon as you reconnect.";
+      : "There's no offline copy of this search. It runs as soon as you reconnect.";
     return (
       <EmptyState
         isUnderContent

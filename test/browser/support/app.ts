@@ -29,6 +29,10 @@ export async function searchDone(page: Page) {
   await page.locator('[aria-busy="false"]').getByTestId('result-count').waitFor();
 }
 
+export async function waitForNoticesToClose(page: Page) {
+  await page.locator('[role=status]:empty').waitFor({ state: 'attached' });
+}
+
 export async function enterLocation(page: Page, label: string) {
   await field(page, 'Location').fill(label);
   await tap(page, label);

@@ -44,6 +44,7 @@ export const feedback: Tour = {
     await stopAt('write');
     await app.tap(page, 'Send');
     await app.text(page, 'Queued').waitFor();
+    await app.waitForNoticesToClose(page);
     await stopAt('history');
     await app.tap(failing, 'Delete');
     await app.sheet(page).waitFor();

@@ -121,6 +121,7 @@ export const kept: Tour = {
     await app.saveText(page, 'Name', 'Red rock weekend');
     await app.openTab(page, 'Saved');
     await stopAt('saved');
+    await app.waitForNoticesToClose(page);
 
     await deletePlaces(db, [bare.id]);
     await app.openTab(page, 'Favorites');
