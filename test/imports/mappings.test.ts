@@ -198,3 +198,16 @@ test.each([
 test.each(readdirSync('backend/mappings'))('the shipped mapping %s is valid', async name => {
   expect(`${(await readMapping(`backend/mappings/${name}`)).source}.json`).toBe(name);
 });
+
+test.each([
+  { surnameFirst: true, name: 'Roosevelt (Theodore) Park', expected: 'Theodore Roosevelt Park' },
+  { surnameFirst: true, name: 'Greenway (North End)', expected: 'Greenway (North End)' },
+  { surnameFirst: true, name: 'Mill Creek (Upper) Trail', expected: 'Mill Creek (Upper) Trail' },
+  { surnameFirst: undefined, name: 'Elm (East) Park', expected: 'Elm (East) Park' },
+])(
+  'with surnameFirst $surnameFirst, $name is published as $expected',
+  async ({ surnameFirst, name, expected }) => {
+    await bench.mapped(`Id,Name,Lat,Lng\n1,${name},38.57,-109.55\n`, { surnameFirst });
+    expect(await bench.place('town-1')).toMatchObject({ name: expected });
+  },
+);

@@ -8,7 +8,7 @@ import { plainWords } from '../cleaning/text';
 import { append } from '../lists';
 import { RANK } from '../records';
 import type { Report } from '../report';
-import { amenitiesOf, keyOf, landTypeOf, nameReader, reasonToLeaveOut } from './mappedCells';
+import { amenitiesOf, keyOf, landTypeOf, createNameReader, reasonToLeaveOut } from './mappedCells';
 import { hasPoint, readMappedRows } from './mappedRows';
 import type { Mapping } from './mapping';
 import type { Reader } from './reader';
@@ -63,7 +63,7 @@ async function gatherParks(
 ): Promise<Map<string, Park[]>> {
   const { columns } = mapping;
   const parks = new Map<string, Park[]>();
-  const nameOf = nameReader(mapping);
+  const nameOf = createNameReader(mapping);
   // Every park is held until the last row, so parks share one copy of each plain amenity.
   const copies = new Map<string, Amenity>();
   const shared = (amenity: Amenity): Amenity => {

@@ -11,7 +11,17 @@ import type { Condition, Mapping } from './mapping';
 const YES = /^(?:y|t|true|x|✓|✔|0*[1-9]\d*(?:[.,]\d+)?|0?[.,]0*[1-9]\d*|yes\b[\s,:;.–-]*(.*))$/is;
 const NO = /^(?:|n|f|false|0+(?:[.,]0+)?|no\b.*|none|n\/?a|null|<null>|unknown|-+)$/is;
 
-export function nameReader({ columns, replaceInNames }: Mapping): (row: Row) => string {
+const SURNAME_FIRST_PATTERN = /^(?<surname>\S+) \((?<givenNames>[^()]+)\) /;
+
+export function createNameReader({
+  columns,
+  surnameFirst,
+  replaceInNames,
+}: Mapping): (row: Row) => string {
+  function readName(row: Row): string {
+    const name = cleanName(row.cell(columns.name));
+    return surnameFirst ? name.replace(SURNAME_FIRST_PATTERN, '$<givenNames> $<surname> ') : name;
+  }
   const replacements = Object.entries(replaceInNames).map(([words, by]) => {
     const literal = words.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
     return { words: new RegExp(`(?<![\\p{L}\\d])${literal}(?![\\p{L}\\d])`, 'giu'), by };
@@ -23,7 +33,7 @@ export function nameReader({ columns, replaceInNames }: Mapping): (row: Row) => 
           .replace(words, () => by)
           .replace('  ', ' ')
           .trim(),
-      cleanName(row.cell(columns.name)),
+      readName(row),
     );
 }
 

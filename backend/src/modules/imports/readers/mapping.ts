@@ -53,6 +53,7 @@ const mappingSchema = z.strictObject({
     })
     .prefault({}),
   activities: z.partialRecord(activityCodeSchema, listOf(word)).default({}),
+  surnameFirst: z.boolean().default(false),
   replaceInNames: z.record(word, z.string()).default({}),
   leaveOut: z
     .array(
