@@ -1,6 +1,6 @@
 /** Place Detail's frame: the scene, the heading, and a bar that turns solid once they scroll away. */
 import type { LandType } from '@nearlands/contract';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space, surfaces } from '../../theme';
@@ -54,7 +54,7 @@ export function PlaceFrame({
         scrollEventThrottle={32}
         onScroll={event => setScrolled(event.nativeEvent.contentOffset.y > SOLID_AFTER_SCROLL)}
       >
-        <Landscape landType={landType ?? 'other_federal'} height={top + SCENE_HEIGHT} />
+        <DeferredLandscape landType={landType ?? 'other_federal'} height={top + SCENE_HEIGHT} />
         <View style={styles.heading}>
           <AppText level={1} variant={name.length > LONGEST_FULL_SIZE_NAME ? 'heading' : 'title'}>
             {name}
@@ -69,6 +69,22 @@ export function PlaceFrame({
         <View style={surfaces.page}>{children}</View>
       </ScrollView>
     </View>
+  );
+}
+
+/** Reserves `height` in the first render, so that the screen opens without waiting for the SVG. */
+function DeferredLandscape({
+  landType,
+  height,
+}: {
+  landType: LandType;
+  height: number;
+}): ReactElement {
+  const isFirstRender = useDeferredValue(false, true);
+  return isFirstRender ? (
+    <View style={{ height }} />
+  ) : (
+    <Landscape landType={landType} height={height} />
   );
 }
 
