@@ -35,8 +35,12 @@ export function usePlace(id: string): PlaceLookup {
       if (answer !== 'unreachable') setPlace(answer === 'unlisted' ? undefined : answer);
       setStatus(typeof answer === 'string' ? answer : 'listed');
     }
-    void load();
-    return () => request.abort();
+    // Effects that follow a tap run before the first paint, so the request starts in a later task.
+    const timer = setTimeout(() => void load(), 0);
+    return () => {
+      clearTimeout(timer);
+      request.abort();
+    };
   }, [dispatch, id, needsCache, connected, retries]);
 
   function retry(): void {
