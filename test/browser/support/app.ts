@@ -1,6 +1,8 @@
 /** What a user does in the app, by the names that a screen reader would say. */
 import type { Locator, Page } from 'playwright-core';
 
+const SCROLL_TIMEOUT_MS = 30_000;
+
 const shown = (locator: Locator) => locator.filter({ visible: true });
 
 export const control = (page: Page | Locator, role, name: string | RegExp) =>
@@ -52,7 +54,14 @@ export async function chooseRadius(page: Page, radius: string) {
 }
 
 export async function openPlace(page: Page, name: string, testId = 'result') {
-  await rows(page, testId).filter({ hasText: name }).first().click();
+  const mountedRows = rows(page, testId);
+  const targetRow = mountedRows.filter({ hasText: name }).first();
+  // The list is virtualized, so a row further down mounts only after a scroll.
+  const deadline = Date.now() + SCROLL_TIMEOUT_MS;
+  while (!(await targetRow.count()) && Date.now() < deadline) {
+    await mountedRows.last().evaluate(row => row.scrollIntoView({ block: 'nearest' }));
+  }
+  await targetRow.click();
   await heading(page, name).waitFor();
 }
 
