@@ -52,6 +52,7 @@ export const find: Tour = {
     await app.tap(page, 'Done');
     await app.searchDone(page);
     await stopAt('list');
+    await app.scrollResultsUntil(page, 'Green River State Park');
     await app.button(page, 'Show all places nearby').scrollIntoViewIfNeeded();
     await stopAt('list-end');
 
