@@ -20,7 +20,7 @@ const send = (handler, nativeEvent) =>
     nativeView().props[handler]({ nativeEvent, persist() {}, isDefaultPrevented: () => false }),
   );
 
-function open(url = PAGE) {
+function renderWebView(url = PAGE) {
   const props = {
     url,
     onProgress: jest.fn(),
@@ -38,7 +38,7 @@ function isLoaded(url, isTopFrame = Platform.select({ ios: true })) {
 }
 
 test('an https page loads, and reports its progress and title', () => {
-  const { onProgress, onPage, onFailure } = open(` ${PAGE} `);
+  const { onProgress, onPage, onFailure } = renderWebView(` ${PAGE} `);
   expect(nativeView().props.newSource.uri).toBe(PAGE);
   expect(isLoaded(PAGE)).toBe(true);
   send('onLoadingStart', { url: 'about:blank', title: '' });
@@ -50,7 +50,7 @@ test('an https page loads, and reports its progress and title', () => {
 });
 
 test('a first page that is not https gets no web view', () => {
-  const { onFailure } = open('http://parks.example');
+  const { onFailure } = renderWebView('http://parks.example');
   expect(nativeView()).toBeNull();
   expect(onFailure.mock.calls).toEqual([['insecure']]);
 });
@@ -58,7 +58,7 @@ test('a first page that is not https gets no web view', () => {
 test.each(['http://parks.example', 'tel:+14357192299', 'intent://open', 'data:text/html,hi'])(
   'a link or redirect to %s is not loaded, and goes to no other app',
   url => {
-    const { onFailure } = open();
+    const { onFailure } = renderWebView();
     expect(isLoaded(url)).toBe(false);
     expect(onFailure.mock.calls).toEqual([['insecure']]);
     expect(Linking.canOpenURL).not.toHaveBeenCalled();
@@ -66,7 +66,7 @@ test.each(['http://parks.example', 'tel:+14357192299', 'intent://open', 'data:te
 );
 
 test('after a page has loaded, an http link is reported as blocked and not as a failure', () => {
-  const { onNavigationBlocked, onFailure } = open();
+  const { onNavigationBlocked, onFailure } = renderWebView();
   send('onLoadingFinish', { url: PAGE, title: 'Arches' });
   expect(isLoaded('http://parks.example')).toBe(false);
   expect(onNavigationBlocked).toHaveBeenCalledTimes(1);
@@ -80,7 +80,7 @@ if (Platform.OS === 'android') {
   ])(
     'with canGoBack $canGoBack, the back button calls goBack $expectedCallCount times',
     ({ canGoBack, expectedCallCount }) => {
-      open();
+      renderWebView();
       send('onLoadingFinish', { url: PAGE, title: 'Arches', canGoBack });
       const { ref } = screen.UNSAFE_getByType(HttpsWebView).children[0].props;
       const goBack = jest.spyOn(ref.current, 'goBack');
@@ -91,14 +91,14 @@ if (Platform.OS === 'android') {
 }
 
 test('an http frame is kept out, and the page around it stays', () => {
-  const { onFailure } = open();
+  const { onFailure } = renderWebView();
   expect(isLoaded('http://ads.example', false)).toBe(false);
   expect(isLoaded('about:srcdoc', false)).toBe(true);
   expect(onFailure).not.toHaveBeenCalled();
 });
 
 test('an http page that starts without asking takes the web view down', () => {
-  const { onPage, onFailure } = open();
+  const { onPage, onFailure } = renderWebView();
   send('onLoadingStart', { url: 'http://parks.example', title: '' });
   expect(nativeView()).toBeNull();
   expect(onPage).not.toHaveBeenCalled();
@@ -106,7 +106,7 @@ test('an http page that starts without asking takes the web view down', () => {
 });
 
 test('a new window opens in place if it is https, and not at all otherwise', () => {
-  const { onFailure } = open();
+  const { onFailure } = renderWebView();
   const { ref } = screen.UNSAFE_getByType(HttpsWebView).children[0].props;
   const inject = jest.spyOn(ref.current, 'injectJavaScript');
   send('onOpenWindow', { targetUrl: 'https://parks.example/?q="a"' });
@@ -122,7 +122,7 @@ test.each([
   ['', 'unreachable'],
   ['http://parks.example', 'insecure'],
 ])("a load error at %j counts as %s, and the library's own text is not shown", (url, reason) => {
-  const { onFailure } = open();
+  const { onFailure } = renderWebView();
   send('onLoadingError', { url, code: -2, description: 'Failed' });
   expect(onFailure.mock.calls).toEqual([[reason]]);
   expect(screen.queryByText(/Error/)).toBeNull();

@@ -26,7 +26,7 @@ interface Props {
   whenEmpty: ReactElement;
 }
 
-interface RowsProps extends Props {
+interface ResultRowsProps extends Props {
   isDimmed: boolean;
   isRefreshing: boolean;
   onRefresh: () => void;
@@ -48,18 +48,23 @@ export function ResultsList(props: Props): ReactElement {
 
   return (
     <View aria-busy={isLoading} style={surfaces.fill}>
-      <Rows {...props} isDimmed={isDimmed} isRefreshing={isRefreshing} onRefresh={refreshResults} />
+      <ResultRows
+        {...props}
+        isDimmed={isDimmed}
+        isRefreshing={isRefreshing}
+        onRefresh={refreshResults}
+      />
     </View>
   );
 }
 
-const Rows = memo(function Rows({
+const ResultRows = memo(function ResultRows({
   header,
   whenEmpty,
   isDimmed,
   isRefreshing,
   onRefresh,
-}: RowsProps): ReactElement {
+}: ResultRowsProps): ReactElement {
   const dispatch = useAppDispatch();
   const results = useAppSelector(selectResults);
   const nextPage = useAppSelector(state => state.search.nextPage);

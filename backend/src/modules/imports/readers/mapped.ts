@@ -63,7 +63,7 @@ async function gatherParks(
 ): Promise<Map<string, Park[]>> {
   const { columns } = mapping;
   const parks = new Map<string, Park[]>();
-  const nameOf = createNameReader(mapping);
+  const readName = createNameReader(mapping);
   // Every park is held until the last row, so parks share one copy of each plain amenity.
   const copies = new Map<string, Amenity>();
   const shared = (amenity: Amenity): Amenity => {
@@ -75,7 +75,7 @@ async function gatherParks(
   for (const file of files) {
     for await (const row of readMappedRows(file, mapping)) {
       const { where, point } = row;
-      const name = nameOf(row);
+      const name = readName(row);
       const key = keyOf(row, name, mapping);
       const id = recordId(mapping.source, key);
       const namesakes = parks.get(id) ?? [];
