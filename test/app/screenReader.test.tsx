@@ -41,7 +41,7 @@ describe('VoiceOver', () => {
     const { device } = await renderApp();
     act(() => device.setConnected(false));
     await submitFeedback('Read this one aloud.');
-    expect(getAnnouncements()).toContain('Feedback queued. It sends when you reconnect.');
+    expect(getAnnouncements().at(-1)).toBe('Feedback queued. It sends when you reconnect.');
     act(() => device.setConnected(true));
     await advanceTimers(100);
     expect(getAnnouncements().at(-1)).toBe('Feedback sent. Thank you!');
